@@ -1,0 +1,7 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    CHROMIUM_PATH?: string;
+    EXPO_PUBLIC_SCENARIO?: string;
+    PATH?: string;
+  }
+}
