@@ -11,7 +11,7 @@ const PREVIEW_CSS = `
   body { background: #8d8379; }
   #root { align-items: center; justify-content: center; }
   #phone { background: var(--app-background); overflow: clip; user-select: none; }
-  * { scrollbar-width: none; }
+  * { scrollbar-width: none; scroll-snap-stop: always; }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
   div:has(> input[role='switch']) { width: 50px !important; height: 30px !important; }

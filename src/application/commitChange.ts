@@ -9,17 +9,24 @@ export type CommitChange = (
   change: (data: PlannerData, context: ChangeContext) => PlannerData,
 ) => boolean;
 
+function findJustFinishedGoalId(data: PlannerData, previous: PlannerData): string | undefined {
+  // A deletion can also finish a goal, but its Undo toast must not be replaced.
+  if (data.profile.lastProgressAt === previous.profile.lastProgressAt) return undefined;
+  const previousNodes = getGoalTree(previous.goals).nodesById;
+  return getGoalTree(data.goals)
+    .roots.filter(isFinished)
+    .find(({ goal }) => {
+      const previousRoot = previousNodes.get(goal.id);
+      return previousRoot !== undefined && !isFinished(previousRoot);
+    })?.goal.id;
+}
+
 function deriveTreeView(state: PlannerState, data: PlannerData): Partial<PlannerState> {
   if (data.goals === state.data.goals) return {};
   const { roots } = getGoalTree(data.goals);
-  const previousTree = getGoalTree(state.data.goals);
-  const justFinishedRoot = roots.filter(isFinished).find(({ goal }) => {
-    const previousRoot = previousTree.nodesById.get(goal.id);
-    return previousRoot !== undefined && !isFinished(previousRoot);
-  });
   return {
     areaFilter: roots.some(({ area }) => area === state.areaFilter) ? state.areaFilter : null,
-    justFinishedGoalId: justFinishedRoot?.goal.id ?? state.justFinishedGoalId,
+    justFinishedGoalId: findJustFinishedGoalId(data, state.data) ?? state.justFinishedGoalId,
   };
 }
 

@@ -109,11 +109,13 @@ function validateBackup(json: unknown): BackupParseResult {
 /** Validates the whole file. The resulting profile has no AI consent. */
 export function parseBackup(bytes: Uint8Array): BackupParseResult {
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) return { error: { code: 'tooLarge' } };
+  let text: string | undefined;
   let json: unknown;
   try {
-    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch (error) {
-    return { error: { code: error instanceof SyntaxError ? 'notJson' : 'notUtf8' } };
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    json = JSON.parse(text);
+  } catch {
+    return { error: { code: text === undefined ? 'notUtf8' : 'notJson' } };
   }
   return validateBackup(json);
 }

@@ -1,4 +1,4 @@
-import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export interface TextRule {
   isRequired: boolean;
@@ -32,7 +32,12 @@ export function validateText(text: string, rule: TextRule): TextError | null {
 }
 
 export function truncateText(text: string, maxLength: number): string {
-  return collectGraphemes(normalizeText(text)).slice(0, maxLength).join('');
+  const graphemes: string[] = [];
+  for (const grapheme of splitGraphemes(normalizeText(text))) {
+    if (graphemes.length === maxLength) break;
+    graphemes.push(grapheme);
+  }
+  return graphemes.join('');
 }
 
 /** Two texts are duplicates when their keys are equal. */

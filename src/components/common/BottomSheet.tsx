@@ -29,21 +29,24 @@ export function BottomSheet({ onClose, hasList, children }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
 
   useAndroidBack(onClose);
   useEffect(() => offset.set(withTiming(0, timings.slow)), [offset]);
 
   const dragGesture = Gesture.Pan()
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      offset.set(Math.max(0, translationY));
+    })
     .onEnd(({ translationY }) => {
+      'worklet';
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
       // The sheet also returns after a dismissal, which unsaved changes can block.
       offset.set(withTiming(0, timings.slow));
     });
 
   return (
-    <View style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onClose}>
+    <View style={StyleSheet.absoluteFill} accessibilityViewIsModal onAccessibilityEscape={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + spacing.md }]}
@@ -55,9 +58,15 @@ export function BottomSheet({ onClose, hasList, children }: BottomSheetProps) {
             </View>
           </GestureDetector>
           {hasList ? (
-            <View style={[contentStyle, styles.fullHeight]}>{children}</View>
+            <View style={[styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
+            >
               {children}
             </ScrollView>
           )}

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { BrandMark } from './BrandMark';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { radii, spacing } from '../../theme/metrics';
+import { selectStyles } from '../../theme/selectStyles';
 import { createThemedStyles } from '../../theme/ThemeContext';
 
 interface EmptyStateProps {
@@ -18,15 +20,21 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
+  const badgeSize = isCompact ? 60 : 92;
   return (
-    <View style={styles.container}>
-      <View style={styles.badge}>
-        {icon ? <Icon name={icon} size={38} /> : <BrandMark size={44} />}
+    <View style={selectStyles(styles, 'container', { compact: isCompact })}>
+      <View style={[styles.badge, { width: badgeSize, height: badgeSize }]}>
+        {icon ? (
+          <Icon name={icon} size={badgeSize * 0.42} />
+        ) : (
+          <BrandMark size={badgeSize * 0.48} />
+        )}
       </View>
-      <Typography role="heading" variant="heading" isCentered>
+      <Typography role="heading" variant={isCompact ? 'title' : 'heading'} isCentered>
         {title}
       </Typography>
-      <Typography color="textSecondary" isCentered>
+      <Typography variant={isCompact ? 'chip' : 'body'} color="textSecondary" isCentered>
         {message}
       </Typography>
       {children && <View style={styles.actions}>{children}</View>}
@@ -36,10 +44,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 
 const useStyles = createThemedStyles((colors) => ({
   container: { gap: spacing.sm, paddingVertical: spacing.xl, paddingHorizontal: spacing.xs },
+  compact: { gap: spacing.xs, paddingTop: spacing.lg, paddingHorizontal: 0 },
   badge: {
     alignSelf: 'center',
-    width: 92,
-    height: 92,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.sm,

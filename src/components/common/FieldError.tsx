@@ -23,6 +23,12 @@ export function FieldError({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, minHeight: 24, paddingTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: 28,
+    paddingTop: spacing.xs,
+    paddingBottom: 6,
+  },
   message: { flex: 1 },
 });

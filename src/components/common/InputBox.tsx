@@ -26,7 +26,7 @@ export function InputBox(props: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={selectStyles(styles, 'box', { focused: isFocused, invalid: hasError })}>
-      {leading}
+      {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
@@ -37,7 +37,10 @@ export function InputBox(props: InputBoxProps) {
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[textStyles.input, selectStyles(styles, 'input', { multiline: props.multiline })]}
+        style={[
+          textStyles.input,
+          selectStyles(styles, 'input', { multiline: props.multiline, inputAlone: !trailing }),
+        ]}
       />
       {trailing}
     </View>
@@ -48,7 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderWidth: 1,
@@ -56,6 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  leading: { marginRight: spacing.sm },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
@@ -63,9 +66,10 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: CONTROL_HEIGHT - 2,
     paddingLeft: 0,
-    paddingRight: spacing.sm,
+    paddingRight: 0,
     color: colors.textPrimary,
   },
+  inputAlone: { paddingRight: spacing.md },
   multiline: {
     minHeight: 104,
     paddingTop: spacing.md,

@@ -23,7 +23,7 @@ export function PeriodHeader(props: PeriodHeaderProps) {
         role="heading"
         variant={variant}
         isCentered
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.title}
       >
         {title}

@@ -17,7 +17,7 @@ interface SheetHeaderProps {
 export function SheetHeader({ title, overline, subtitle, icon, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.titleRow}>
           {icon && <Icon name={icon} size={22} />}
@@ -49,6 +49,7 @@ export function SheetHeader({ title, overline, subtitle, icon, onClose }: SheetH
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
   titleRow: {
     flex: 1,

@@ -21,7 +21,8 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
         {label}
       </Typography>
       <Switch
-        aria-label={label}
+        // Switch does not translate aria-* props.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: colors.primary }}

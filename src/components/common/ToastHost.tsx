@@ -1,10 +1,12 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { Icon } from './Icon';
 import { PressableRow } from './PressableRow';
 import { hideToast, TOAST_TYPE, type ToastContent } from './toast';
 import { Typography } from './Typography';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { timings } from '../../theme/motion';
@@ -16,7 +18,7 @@ function ToastMessage({ message, detail, isError, action }: ToastContent) {
     <View style={styles.toast}>
       {isError && <Icon name="alert-circle" color="inverseAccent" />}
       <View style={styles.text}>
-        <Typography variant={detail ? 'label' : 'chip'} color="onInverseSurface" numberOfLines={3}>
+        <Typography variant={detail ? 'label' : 'chip'} color="onInverseSurface" numberOfLines={4}>
           {message}
         </Typography>
         {detail && (
@@ -50,12 +52,16 @@ const config = {
 };
 
 export function ToastHost() {
+  const tabBarClearance = useTabBarClearance();
+  const keyboardClearance = useKeyboardHeight() + useSafeAreaInsets().bottom + spacing.md;
   return (
     <Toast
       config={config}
       type={TOAST_TYPE}
       position="bottom"
-      bottomOffset={useTabBarClearance()}
+      // The library avoids the keyboard on iOS only.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(tabBarClearance, keyboardClearance)}
       animationConfig={{ type: 'timing', duration: timings.normal.duration }}
     />
   );

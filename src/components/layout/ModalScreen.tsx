@@ -2,8 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { FIXED_SHAPE_FONT_SCALE } from '../../theme/typography';
+import { Divider } from '../common/Card';
 import { PressableRow } from '../common/PressableRow';
 import { Typography } from '../common/Typography';
 import { StorageNotices } from '../planner/StorageNotices';
@@ -21,6 +23,7 @@ interface ModalScreenProps {
 export function ModalScreen(props: ModalScreenProps) {
   const { title, closeLabel, onClose, headerAction, footer, children } = props;
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const frame = useSafeAreaFrame();
   const [height, setHeight] = useState(frame.height);
   // An iOS modal is a card that starts below the status bar; an Android modal fills the screen.
@@ -42,7 +45,7 @@ export function ModalScreen(props: ModalScreenProps) {
           </PressableRow>
           <Typography
             role="heading"
-            variant="title"
+            variant={isCompact ? 'label' : 'title'}
             isCentered
             maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
             style={styles.fill}
@@ -58,6 +61,7 @@ export function ModalScreen(props: ModalScreenProps) {
           <StorageNotices />
           {children}
         </ScrollView>
+        {footer && <Divider />}
         {footer && <View style={[styles.content, bottomPadding]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GoalPickerHeading, GoalPickerOption } from './GoalPickerRow';
 import { NoSearchResults } from './NoSearchResults';
@@ -8,6 +9,7 @@ import { usePlannerState } from '../../application/PlannerContext';
 import { selectGoalTree } from '../../application/selectors';
 import type { GoalLevel } from '../../domain/schemas';
 import { isBlankQuery, listPickerNodes } from '../../domain/search';
+import { spacing } from '../../theme/metrics';
 import { EmptyState } from '../common/EmptyState';
 import { SearchField } from '../common/SearchField';
 import { SheetHeader } from '../common/SheetHeader';
@@ -27,6 +29,7 @@ interface GoalPickerProps {
 export function GoalPicker(props: GoalPickerProps) {
   const { title, level, selectedGoalId, onSelect, onClear, onClose } = props;
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const tree = usePlannerState(selectGoalTree);
   const nodes = listPickerNodes(tree, level, query);
@@ -41,6 +44,7 @@ export function GoalPicker(props: GoalPickerProps) {
         keyExtractor={({ goal }) => goal.id}
         initialNumToRender={14}
         windowSize={5}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

@@ -5,6 +5,7 @@ export const daily = {
     nextDay: 'Next day',
     backToToday: 'Back to today',
     addField: 'Add a goal for today',
+    shortAddField: 'Add a goal',
     add: 'Add daily goal',
     addFrequent: 'Add {{text}}',
     copy: 'Copy {{count}} from yesterday',

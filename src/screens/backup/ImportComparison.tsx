@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlannerState } from '../../application/PlannerContext';
 import { Card } from '../../components/common/Card';
-import { SectionTitle } from '../../components/common/SectionTitle';
 import { Typography } from '../../components/common/Typography';
 import { listAllDailyGoals, type PlannerData } from '../../domain/plannerData';
 import { spacing } from '../../theme/metrics';
@@ -19,9 +18,9 @@ function RecordCounts({ title, data }: { title: string; data: PlannerData | null
     : [t('backup.unreadableCounts')];
   return (
     <Card accessible role="img" aria-label={`${title}: ${lines.join(', ')}`} style={styles.card}>
-      <SectionTitle>{title}</SectionTitle>
+      <Typography variant="label">{title}</Typography>
       {lines.map((line) => (
-        <Typography key={line} variant="label">
+        <Typography key={line} variant="caption" color="textSecondary">
           {line}
         </Typography>
       ))}

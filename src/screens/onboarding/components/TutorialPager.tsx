@@ -53,22 +53,19 @@ export function TutorialPager({ finishLabel, onFinish, firstCardAction }: Tutori
         {...scrollProps}
       >
         {CARDS.map(({ name, Illustration }, index) => (
-          <ScrollView
-            key={name}
-            aria-hidden={index !== pageIndex}
-            style={{ width }}
-            contentContainerStyle={styles.page}
-          >
-            <IllustrationFrame>
-              <Illustration />
-            </IllustrationFrame>
-            <View style={styles.text}>
-              <Typography role="heading" variant={isCompact ? 'heading' : 'display'}>
-                {t(`tutorial.cards.${name}.title`)}
-              </Typography>
-              <Typography color="textSecondary">{t(`tutorial.cards.${name}.message`)}</Typography>
-            </View>
-          </ScrollView>
+          <View key={name} aria-hidden={index !== pageIndex} style={{ width, height: '100%' }}>
+            <ScrollView contentContainerStyle={styles.page}>
+              <IllustrationFrame>
+                <Illustration />
+              </IllustrationFrame>
+              <View style={styles.text}>
+                <Typography role="heading" variant={isCompact ? 'heading' : 'display'}>
+                  {t(`tutorial.cards.${name}.title`)}
+                </Typography>
+                <Typography color="textSecondary">{t(`tutorial.cards.${name}.message`)}</Typography>
+              </View>
+            </ScrollView>
+          </View>
         ))}
       </ScrollView>
       <View style={styles.footer}>

@@ -66,7 +66,7 @@ export function SuggestionRow({ position, choice, onChange }: SuggestionRowProps
           </Typography>
         )}
         {error && (
-          <View style={styles.status}>
+          <View style={styles.error}>
             <ChoiceError text={text} />
           </View>
         )}
@@ -98,5 +98,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 0,
     color: colors.textPrimary,
   },
+  error: { marginTop: -spacing.sm },
   status: { marginTop: -spacing.sm, paddingBottom: spacing.sm },
 }));

@@ -13,6 +13,7 @@ import { LengthCounter } from '../../../components/common/LengthCounter';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { LinkedGoalLabel } from '../../../components/planner/LinkedGoalLabel';
 import { TEXT_RULES, validateText } from '../../../domain/text';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useTextError } from '../../../hooks/useTextError';
 import type { TabParamList } from '../../../navigation/routes';
 import { CONTROL_HEIGHT, radii, spacing } from '../../../theme/metrics';
@@ -21,6 +22,7 @@ import { createThemedStyles } from '../../../theme/ThemeContext';
 export function DailyGoalComposer() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const focusRequestedAt = useRoute<RouteProp<TabParamList, 'Today'>>().params?.focusRequestedAt;
   const { addDailyGoal, setDraftLink } = useActions();
@@ -51,7 +53,7 @@ export function DailyGoalComposer() {
           <InputBox
             ref={inputRef}
             label={t('today.addField')}
-            placeholder={t('today.addField')}
+            placeholder={isCompact ? t('today.shortAddField') : t('today.addField')}
             value={text}
             onChangeText={setText}
             onSubmitEditing={submitText}

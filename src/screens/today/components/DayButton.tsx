@@ -41,7 +41,7 @@ export function DayButton({ date, isSelected, isDisabled }: DayButtonProps) {
       >
         {formatDate(date, 'weekdayInitial')}
       </Typography>
-      <ProgressRing percent={toCompletionPercent(completion)} size={36} strokeWidth={3}>
+      <ProgressRing percent={toCompletionPercent(completion)} size={34} strokeWidth={3}>
         <View style={selectStyles(styles, 'center', { selected: isSelected })} collapsable={false}>
           <Typography
             variant="small"
@@ -60,8 +60,8 @@ const useStyles = createThemedStyles((colors) => ({
   button: { flex: 1, alignItems: 'center', gap: spacing.xs },
   disabled: { opacity: 0.4 },
   center: {
-    width: 26,
-    height: 26,
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

@@ -11,11 +11,13 @@ import { DayCompletionLabel } from '../../../components/planner/DayCompletionLab
 import { isSameYear, shiftDate, type DateKey } from '../../../domain/dates';
 import { listWeekPage, toCompletionPercent } from '../../../domain/history';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { spacing } from '../../../theme/metrics';
 
 export function DayCard({ date, today }: { date: DateKey; today: DateKey }) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const dayPattern = useIsCompact() ? 'shortDay' : 'day';
   const { showDate } = useActions();
   const lastDate = usePlannerState(selectLastSelectableDate);
   const completion = usePlannerState((state) => selectDayCompletion(state, date));
@@ -23,7 +25,7 @@ export function DayCard({ date, today }: { date: DateKey; today: DateKey }) {
   return (
     <Card style={styles.card}>
       <PeriodHeader
-        title={formatDate(date, isSameYear(date, today) ? 'day' : 'dayWithYear')}
+        title={formatDate(date, isSameYear(date, today) ? dayPattern : 'dayWithYear')}
         variant="title"
         previousLabel={t('today.previousDay')}
         nextLabel={t('today.nextDay')}

@@ -24,6 +24,7 @@ interface GoalTitleProps extends GoalRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
 const TITLE_VARIANTS = { large: 'title', middle: 'label', detail: 'body' } as const;
 
 /** The pressable part of a row. A press expands or edits the goal; a long press opens its menu. */
@@ -66,18 +67,19 @@ export function GoalTitle({
     >
       {leading}
       <View style={styles.content}>
-        <View style={styles.titleLine}>
-          <Typography variant={TITLE_VARIANTS[level]} style={styles.title}>
-            {goal.title}
-          </Typography>
+        <Typography variant={TITLE_VARIANTS[level]}>
+          {goal.title}
           {isExpandable && (
-            <Icon
-              name={isExpanded ? 'chevron-down' : 'chevron-forward'}
-              size={15}
-              color="textSecondary"
-            />
+            <>
+              {NO_BREAK_SPACE}
+              <Icon
+                name={isExpanded ? 'chevron-down' : 'chevron-forward'}
+                size={13}
+                color="textSecondary"
+              />
+            </>
           )}
-        </View>
+        </Typography>
         {isSearching && goal.note !== '' && (
           <Typography variant="caption" color="textSecondary" numberOfLines={2}>
             {goal.note}
@@ -92,6 +94,4 @@ export function GoalTitle({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flexShrink: 1 },
 });

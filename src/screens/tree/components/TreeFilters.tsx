@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { selectAreas } from '../../../application/selectors';
 import { Chip, ChipScroller } from '../../../components/common/Chip';
 import { SearchField } from '../../../components/common/SearchField';
 import { AreaChip } from '../../../components/planner/AreaChip';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { spacing } from '../../../theme/metrics';
 
 function AreaFilter() {
@@ -40,9 +42,11 @@ function AreaFilter() {
 }
 
 export function TreeFilters() {
-  const { setSearchQuery } = useActions();
+  const { setSearchQuery, closeSearch } = useActions();
+  const isFocused = useIsFocused();
   const isSearchOpen = usePlannerState((state) => state.isSearchOpen);
   const searchQuery = usePlannerState((state) => state.searchQuery);
+  useAndroidBack(isSearchOpen && isFocused ? closeSearch : null);
   return (
     <View style={styles.container}>
       {isSearchOpen ? (
