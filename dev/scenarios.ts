@@ -24,6 +24,8 @@ function seedStorage(storage: KeyValueStorage, createData: () => PlannerData): P
       const expandedGoalIds = new Set(expandedGoals.map(({ id }) => id));
       await repository.replace({ data, expandedGoalIds, lastExportAt: null });
     }
+    // The screen benchmark times start-up from this mark, which excludes the seeding.
+    performance.mark('load-start');
     return repository.load();
   }
   return { plannerRepository: { ...repository, load: loadSeededPlanner } };

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../src/services/storage/PlannerReposito
 
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 
-export interface StorageOperation {
+interface StorageOperation {
   type: 'list' | 'read' | 'write' | 'remove';
   key: string;
 }

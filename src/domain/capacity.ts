@@ -2,7 +2,7 @@ import { memoizeByReference } from './memoize';
 import type { PlannerData } from './plannerData';
 
 /** Android cannot read back a stored value of more than about 2 MB. */
-export const MAX_SLICE_BYTE_COUNT = 1_900_000;
+const MAX_SLICE_BYTE_COUNT = 1_900_000;
 
 const encoder = new TextEncoder();
 
@@ -10,26 +10,29 @@ export function countUtf8Bytes(text: string): number {
   return encoder.encode(text).length;
 }
 
-// Cached per record, so that a change serializes only the records that it created.
-const getRecordByteCount = memoizeByReference((record: object) =>
-  countUtf8Bytes(JSON.stringify(record)),
-);
+function countJsonBytes(value: object): number {
+  return countUtf8Bytes(JSON.stringify(value));
+}
 
-function isOversized(records: readonly object[]): boolean {
+const getRecordByteCount = memoizeByReference(countJsonBytes);
+
+/** Equals `countJsonBytes(records)`, but serializes only the records that it has not seen. */
+function countJsonBytesIncrementally(records: readonly object[]): number {
   const punctuationByteCount = records.length + 1;
-  const byteCount = records.reduce(
-    (sum, record) => sum + getRecordByteCount(record),
-    punctuationByteCount,
-  );
-  return byteCount > MAX_SLICE_BYTE_COUNT;
+  return records.reduce((sum, record) => sum + getRecordByteCount(record), punctuationByteCount);
 }
 
 /** Whether one storage key would exceed the limit. Slices shared with `previous` are skipped. */
 export function exceedsCapacity(data: PlannerData, previous?: PlannerData): boolean {
-  if (isOversized([data.profile])) return true;
-  if (data.goals !== previous?.goals && isOversized(data.goals)) return true;
-  if (data.dailyGoalsByMonth === previous?.dailyGoalsByMonth) return false;
-  return Object.entries(data.dailyGoalsByMonth).some(
-    ([month, items]) => items !== previous?.dailyGoalsByMonth[month] && isOversized(items),
+  const countBytes = previous ? countJsonBytesIncrementally : countJsonBytes;
+  const isOversized = (records: readonly object[] = [], previousRecords?: readonly object[]) =>
+    records !== previousRecords && countBytes(records) > MAX_SLICE_BYTE_COUNT;
+
+  if (isOversized([data.profile]) || isOversized(data.goals, previous?.goals)) return true;
+  const months = data.dailyGoalsByMonth;
+  const previousMonths = previous?.dailyGoalsByMonth ?? {};
+  return (
+    months !== previousMonths &&
+    Object.keys(months).some((month) => isOversized(months[month], previousMonths[month]))
   );
 }

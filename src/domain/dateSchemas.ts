@@ -10,23 +10,27 @@ const COMMON_TIMESTAMP = new RegExp(
   `^\\d{4}-${MONTH_AND_DAY}T(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d\\.\\d{3}Z$`,
 );
 
-// Start-up validates every record, so the patterns accept the app's own output without parsing it.
-function createPatternSchema(pattern: RegExp) {
-  return v.custom<string>((value) => typeof value === 'string' && pattern.test(value));
+const stringSchema = v.string();
+
+// Start-up validates every record, so the app's own output is accepted without being parsed.
+function skipIfMatching(pattern: RegExp, schema: v.GenericSchema<string>) {
+  return v.lazy((value) =>
+    typeof value === 'string' && pattern.test(value) ? stringSchema : schema,
+  );
 }
 
-export const dateKeySchema = v.union([
-  createPatternSchema(COMMON_DATE),
+export const dateKeySchema = skipIfMatching(
+  COMMON_DATE,
   v.pipe(
     v.string(),
     v.isoDate(),
     v.check((text) => isValid(parseISO(text))),
   ),
-]);
+);
 
 /** Accepts any ISO 8601 timestamp and outputs the form of `Date.prototype.toISOString`. */
-export const timestampSchema = v.union([
-  createPatternSchema(COMMON_TIMESTAMP),
+export const timestampSchema = skipIfMatching(
+  COMMON_TIMESTAMP,
   v.pipe(
     v.string(),
     v.toUpperCase(),
@@ -36,4 +40,4 @@ export const timestampSchema = v.union([
     v.date(),
     v.transform((date) => date.toISOString()),
   ),
-]);
+);

@@ -4,7 +4,7 @@ import { memoizeByReference } from './memoize';
 import { MAX_PROGRESS } from './schemas';
 
 export const PROGRESS_STEP = 10;
-export const MAX_TILE_COUNT = 16;
+const MAX_TILE_COUNT = 16;
 
 // A mean of means can fall just below an exact half, for example 62.49999999999999.
 const ROUNDING_TOLERANCE = 1e-9;
@@ -28,12 +28,16 @@ export function toDisplayPercent(progress: number): number {
   return Math.min(MAX_PROGRESS - 1, Math.round(progress + ROUNDING_TOLERANCE));
 }
 
-function listDetailNodes(largeNode: GoalNode): GoalNode[] {
-  return largeNode.children.flatMap((middleNode) => middleNode.children);
+function listDetailNodes(largeNodes: readonly GoalNode[]): GoalNode[] {
+  const detailNodes: GoalNode[] = [];
+  for (const largeNode of largeNodes) {
+    for (const middleNode of largeNode.children) detailNodes.push(...middleNode.children);
+  }
+  return detailNodes;
 }
 
 export const getPlanSummary = memoizeByReference(({ roots }: GoalTree): PlanSummary => {
-  const detailNodes = roots.flatMap(listDetailNodes);
+  const detailNodes = listDetailNodes(roots);
   const rootsByArea = groupByKey(roots, (root) => root.area);
   return {
     overallProgress: computeMeanProgress(roots),
@@ -49,7 +53,7 @@ export const getPlanSummary = memoizeByReference(({ roots }: GoalTree): PlanSumm
 
 /** One value per tile: the detailed goals, or the middle goals if those exceed the grid. */
 export function listTileProgress(largeNode: GoalNode): number[] {
-  const detailNodes = listDetailNodes(largeNode);
+  const detailNodes = listDetailNodes([largeNode]);
   const nodes = detailNodes.length <= MAX_TILE_COUNT ? detailNodes : largeNode.children;
   return nodes.slice(0, MAX_TILE_COUNT).map((node) => node.progress);
 }

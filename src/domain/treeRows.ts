@@ -20,13 +20,13 @@ export interface TreeRow {
 }
 
 function appendRows(rows: TreeRow[], nodes: readonly GoalNode[], view: TreeView): void {
-  for (const { goal, children } of nodes) {
+  nodes.forEach(({ goal, children }) => {
     const isExpanded = goal.level !== 'detail' && view.expandedGoalIds.has(goal.id);
     rows.push({ kind: goal.level, goalId: goal.id, isExpanded });
-    if (!isExpanded) continue;
+    if (!isExpanded) return;
     if (children.length > 0) appendRows(rows, children, view);
     else rows.push({ kind: 'addChild', goalId: goal.id, isExpanded: false });
-  }
+  });
 }
 
 function filterRoots({ roots }: GoalTree, { areaFilter }: TreeView): readonly GoalNode[] {

@@ -140,8 +140,6 @@ test.describe('with 1,000 expanded goals', () => {
     await fillField(page, 'Title', 'The last goal');
     await getByRole(page, 'radio', 'Mind').tap();
     await tapButton(page, 'Save');
-    await expect(getByRole(page, 'button', 'The last goal, 0%')).toBeInViewport({
-      timeout: 30_000,
-    });
+    await expect(getByRole(page, 'button', 'The last goal, 0%')).toBeInViewport();
   });
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 
 import { createDevice, createServices } from './services';
 import { App } from '../../src/App';
@@ -79,9 +79,15 @@ export function getGoalRow(title) {
   return getButton(new RegExp(`^${title}, \\d+%$`));
 }
 
+function getRowOffset(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getRowOffset(element.parent);
+}
+
+/** In visual order: the list positions its recycled rows absolutely, in any order of the tree. */
 export function listGoalRows() {
   return screen
     .queryAllByRole('button', { name: /, \d+%$/ })
+    .sort((first, second) => getRowOffset(first) - getRowOffset(second))
     .map(({ props }) => props.accessibilityLabel);
 }
 

@@ -17,6 +17,17 @@ jest.mock('expo-localization', () => ({
   useCalendars: () => [{ firstWeekday: 2, uses24hourClock: false }],
 }));
 
+// Jest has no layout. This is the mock from FlashList's jestSetup, whose other mock is broken in 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 60 }),
+  };
+});
+
 setUpTests();
 
 const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];

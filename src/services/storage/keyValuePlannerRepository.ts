@@ -16,19 +16,16 @@ const UNSAVED = Symbol('unsaved');
 
 export function createPlannerRepository(storage: KeyValueStorage): PlannerRepository {
   let activeGeneration: number | null = null;
-  let savedSlices: Slices = new Map();
+  let savedSlices: Slices = {};
   /** True after a failed switch, when the stored `generation` may name either generation. */
   let isGenerationKeyUncertain = false;
   /** iOS stops listing a key after it failed to read it; a retry must still expect that key. */
   const keysOfFailedLoads = new Set<string>();
 
-  async function writeSlices(generation: number, slices: Slices): Promise<void> {
-    if (slices.size === 0) return;
+  async function writeSlices(generation: number, slices: Slices, names = Object.keys(slices)) {
+    if (names.length === 0) return;
     await storage.multiSet(
-      Array.from(slices, ([name, slice]) => [
-        toStorageKey(generation, name),
-        serializeSlice(slice),
-      ]),
+      names.map((name) => [toStorageKey(generation, name), serializeSlice(slices[name])]),
     );
   }
 
@@ -44,7 +41,7 @@ export function createPlannerRepository(storage: KeyValueStorage): PlannerReposi
     keys: readonly string[],
   ): Promise<void> {
     activeGeneration = generation;
-    savedSlices = planner ? toSlices(planner) : new Map<string, unknown>();
+    savedSlices = planner ? toSlices(planner) : {};
     keysOfFailedLoads.clear();
     const staleKeys = keys.filter((key) => ![null, generation].includes(getKeyGeneration(key)));
     // Stale keys are never read, and the next load repeats a removal that failed.
@@ -68,14 +65,11 @@ export function createPlannerRepository(storage: KeyValueStorage): PlannerReposi
     if (isGenerationKeyUncertain) await writeGenerationKey(generation);
 
     const slices = toSlices(planner);
-    const changedSlices: Slices = new Map();
-    slices.forEach((slice, name) => {
-      if (savedSlices.get(name) !== slice) changedSlices.set(name, slice);
-    });
-    const removedNames = [...savedSlices.keys()].filter((name) => !slices.has(name));
-    for (const name of [...changedSlices.keys(), ...removedNames]) savedSlices.set(name, UNSAVED);
+    const changedNames = Object.keys(slices).filter((name) => slices[name] !== savedSlices[name]);
+    const removedNames = Object.keys(savedSlices).filter((name) => !(name in slices));
+    for (const name of [...changedNames, ...removedNames]) savedSlices[name] = UNSAVED;
 
-    await writeSlices(generation, changedSlices);
+    await writeSlices(generation, slices, changedNames);
     if (removedNames.length > 0) {
       await storage.multiRemove(removedNames.map((name) => toStorageKey(generation, name)));
     }

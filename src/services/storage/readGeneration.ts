@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
 import type { KeyValueStorage, StoredPlanner } from './PlannerRepository';
-import { MONTH_SLICE_PREFIX, sliceSchemas, toStorageKey } from './storageFormat';
+import { getMonthKeyPrefix, sliceSchemas, toStorageKey } from './storageFormat';
 import { clearDanglingLinks, findHierarchyError } from '../../domain/integrity';
 import type { PlannerData } from '../../domain/plannerData';
 
 /** Every key in `keys` must exist: iOS returns null for a key that it failed to read. */
-export async function readValues<Schema extends v.GenericSchema>(
+async function readValues<Schema extends v.GenericSchema>(
   storage: KeyValueStorage,
   keys: string[],
   schema: Schema,
@@ -33,7 +33,7 @@ async function readData(
   generation: number,
   keys: readonly string[],
 ): Promise<PlannerData> {
-  const monthKeyPrefix = toStorageKey(generation, MONTH_SLICE_PREFIX);
+  const monthKeyPrefix = getMonthKeyPrefix(generation);
   const monthKeys = keys.filter((key) => key.startsWith(monthKeyPrefix));
   const [profile, goals, monthsByKey] = await Promise.all([
     readValue(storage, toStorageKey(generation, 'profile'), sliceSchemas.profile),

@@ -11,10 +11,9 @@ const FORMAT_VERSION = 1;
 const MIN_VALUE_LENGTH = 1025;
 
 export const GENERATION_KEY = 'generation';
-export const MONTH_SLICE_PREFIX = 'dailyGoals/';
 
-/** A slice is the value of one key. Its name is the key without the generation prefix. */
-export type Slices = Map<string, unknown>;
+/** A slice is the value of one key. A month of daily goals is named `YYYY-MM`. */
+export type Slices = Record<string, unknown>;
 
 export const generationSchema = v.object({
   version: v.literal(FORMAT_VERSION),
@@ -30,20 +29,17 @@ export const sliceSchemas = {
 };
 
 export function toSlices({ data, expandedGoalIds, lastExportAt }: StoredPlanner): Slices {
-  const slices: Slices = new Map<string, unknown>([
-    ['goals', data.goals],
-    ['profile', data.profile],
-    ['expansion', expandedGoalIds],
-    ['lastExportAt', lastExportAt],
-  ]);
-  for (const month in data.dailyGoalsByMonth) {
-    slices.set(MONTH_SLICE_PREFIX + month, data.dailyGoalsByMonth[month]);
-  }
-  return slices;
+  const { goals, profile, dailyGoalsByMonth } = data;
+  return { goals, profile, expansion: expandedGoalIds, lastExportAt, ...dailyGoalsByMonth };
+}
+
+export function getMonthKeyPrefix(generation: number): string {
+  return `${generation}/dailyGoals/`;
 }
 
 export function toStorageKey(generation: number, sliceName: string): string {
-  return `${generation}/${sliceName}`;
+  const isMonth = /^\d/.test(sliceName);
+  return (isMonth ? getMonthKeyPrefix(generation) : `${generation}/`) + sliceName;
 }
 
 /** Returns null for a key that is not a slice key. */

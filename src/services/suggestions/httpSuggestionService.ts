@@ -4,7 +4,7 @@ import type { SuggestionService } from './SuggestionService';
 import { suggestionResponseSchema } from '../../domain/suggestions';
 import { TEXT_RULES, truncateText } from '../../domain/text';
 
-export const SUGGESTION_TIMEOUT_MS = 20_000;
+const SUGGESTION_TIMEOUT_MS = 20_000;
 
 export type SendRequest = (
   url: string,

@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TreeListRow } from './TreeListRow';
 import { usePlannerState } from '../../../application/PlannerContext';
@@ -20,30 +21,29 @@ function isCardBoundary(nextRow: TreeRow | undefined): boolean {
 
 export function TreeList() {
   const { t } = useTranslation();
-  const listRef = useRef<FlatList<TreeRow>>(null);
+  const listRef = useRef<FlashListRef<TreeRow>>(null);
   const rows = usePlannerState(selectTreeRows, areTreeRowsEqual);
   const searchQuery = usePlannerState((state) => state.searchQuery);
-  const scrollProps = useTreeScrolling(listRef, rows);
+  useTreeScrolling(listRef, rows);
   useScrollToTop(listRef);
   useFinishedGoalFeedback();
 
   return (
-    <FlatList
+    <FlashList
       ref={listRef}
       testID="tree-list"
       data={rows}
       keyExtractor={({ kind, goalId }) => `${kind}:${goalId}`}
+      getItemType={({ kind }) => kind}
       renderItem={({ item, index }) => (
-        <TreeListRow {...item} isLastInCard={isCardBoundary(rows[index + 1])} />
+        // The key stops a recycled row from animating from the progress of its previous goal.
+        <TreeListRow key={item.goalId} {...item} isLastInCard={isCardBoundary(rows[index + 1])} />
       )}
-      initialNumToRender={10}
-      windowSize={5}
-      // Clipping would detach the rows that the scroll to a goal has to measure.
-      removeClippedSubviews={false}
+      // Anchoring would follow a goal that moves or becomes completed.
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={useTabContentStyle()}
-      {...scrollProps}
       ListEmptyComponent={<NoSearchResults query={searchQuery} />}
       ListFooterComponent={
         rows.length > 0 ? (

@@ -1,20 +1,21 @@
-import { useEffect, useRef, type RefObject } from 'react';
-import type { FlatList, FlatListProps } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, type RefObject } from 'react';
 
 import { useActions, usePlannerState } from '../../../application/PlannerContext';
 import type { TreeRow } from '../../../domain/treeRows';
 
 const LAYOUT_DELAY_MS = 100;
+/** The last rows of the viewport can be behind the tab bar. */
+const COVERED_ROW_COUNT = 3;
 
 /** Returns to the top when a filter changes, and scrolls to `scrollTargetGoalId`. */
 export function useTreeScrolling(
-  listRef: RefObject<FlatList<TreeRow> | null>,
+  listRef: RefObject<FlashListRef<TreeRow> | null>,
   rows: readonly TreeRow[],
-): Pick<FlatListProps<TreeRow>, 'onScrollToIndexFailed' | 'onScrollBeginDrag'> {
+): void {
   const { clearScrollTarget } = useActions();
   const targetGoalId = usePlannerState((state) => state.scrollTargetGoalId);
   const filterKey = usePlannerState((state) => `${state.areaFilter ?? ''}:${state.searchQuery}`);
-  const hasScrollFailedRef = useRef(false);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -22,21 +23,16 @@ export function useTreeScrolling(
 
   useEffect(() => {
     if (targetGoalId === null) return;
-    const index = rows.findIndex(({ goalId }) => goalId === targetGoalId);
-    // Rows vary in height, so a distant row is approached until the list has measured it.
-    const timer = setInterval(() => {
-      hasScrollFailedRef.current = false;
-      if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
-      if (!(hasScrollFailedRef.current as boolean)) clearScrollTarget();
+    const timer = setTimeout(() => {
+      const list = listRef.current;
+      const index = rows.findIndex(({ goalId }) => goalId === targetGoalId);
+      if (list && index >= 0) {
+        const { startIndex, endIndex } = list.computeVisibleIndices();
+        const isInView = index > startIndex && index <= endIndex - COVERED_ROW_COUNT;
+        if (!isInView) void list.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+      }
+      clearScrollTarget();
     }, LAYOUT_DELAY_MS);
-    return () => clearInterval(timer);
+    return () => clearTimeout(timer);
   }, [listRef, rows, targetGoalId, clearScrollTarget]);
-
-  return {
-    onScrollBeginDrag: clearScrollTarget,
-    onScrollToIndexFailed: ({ index, averageItemLength }) => {
-      hasScrollFailedRef.current = true;
-      listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-    },
-  };
 }
