@@ -9,7 +9,7 @@ export const FONT_ASSETS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBol
 
 /** The scale limit of text inside a shape of fixed size, such as a ring or the tab bar. */
 export const FIXED_SHAPE_FONT_SCALE = 1.2;
-/** The scale limit of text that is already large. */
+/** The scale limit of headings, and of text that cannot scroll or wrap. */
 export const HEADING_FONT_SCALE = 1.4;
 
 export const textStyles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { STATES } from './states';
+import { doubleTextSize } from './textScale';
 import { openApp, test, waitForTransition } from '../support/browser';
 
 const VIEWPORTS = [
@@ -19,12 +20,20 @@ for (const viewport of VIEWPORTS) {
         await expect(page.getByRole('progressbar')).toHaveCount(scenario === 'read-hang' ? 1 : 0);
         for (const step of steps) await step(page);
 
-        for (const colorScheme of ['light', 'dark'] as const) {
-          await page.emulateMedia({ colorScheme });
+        async function captureVariant(variant) {
           await waitForTransition(page);
           await page.screenshot({
-            path: `dist/screenshots/${viewport.width}-${colorScheme}/${name}.png`,
+            path: `dist/screenshots/${viewport.width}-${variant}/${name}.png`,
           });
+        }
+
+        await captureVariant('light');
+        await page.emulateMedia({ colorScheme: 'dark' });
+        await captureVariant('dark');
+        // A phone with enlarged text uses the compact layout, which the browser has at 320 only.
+        if (viewport.width === 320) {
+          await page.evaluate(doubleTextSize);
+          await captureVariant('large-text');
         }
       });
     }

@@ -29,7 +29,7 @@ const scrollTo = (text) => (page) =>
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 const importJson = (buttonName, json) => (page) => pickFile(page, buttonName, toJsonFile(json));
 
-const backup = JSON.parse(serializeBackup(createSampleData(), new Date(2027, 0, 3)));
+const backup = JSON.parse(serializeBackup(createSampleData(), new Date('2027-01-03T17:00:00Z')));
 const next: Step[] = [tap('Next'), waitForTransition];
 const suggest: Step[] = [open('Tree'), tap(/^AI suggest for Build endurance/)];
 const suggestAndAgree: Step[] = [...suggest, tap('Agree')];

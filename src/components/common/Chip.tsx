@@ -6,6 +6,7 @@ import { PressableScale } from './PressableScale';
 import { Typography } from './Typography';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/ThemeContext';
+import { HEADING_FONT_SCALE } from '../../theme/typography';
 
 interface ChipProps {
   text: string;
@@ -41,6 +42,7 @@ export function Chip({ text, label = text, onPress, icon, tint, isSelected }: Ch
           variant="chip"
           color={isSelected ? 'onPrimary' : 'textPrimary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={HEADING_FONT_SCALE}
           style={styles.text}
         >
           {text}

@@ -36,6 +36,6 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: CONTROL_HEIGHT },
-  label: { flex: 1, paddingVertical: spacing.sm },
+  label: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   switch: { alignSelf: 'center' },
 });

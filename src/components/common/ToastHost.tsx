@@ -11,6 +11,7 @@ import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { timings } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/ThemeContext';
+import { HEADING_FONT_SCALE } from '../../theme/typography';
 
 function ToastMessage({ message, detail, isError, action }: ToastContent) {
   const styles = useStyles();
@@ -18,11 +19,20 @@ function ToastMessage({ message, detail, isError, action }: ToastContent) {
     <View style={styles.toast}>
       {isError && <Icon name="alert-circle" color="inverseAccent" />}
       <View style={styles.text}>
-        <Typography variant={detail ? 'label' : 'chip'} color="onInverseSurface" numberOfLines={4}>
+        <Typography
+          variant={detail ? 'label' : 'chip'}
+          color="onInverseSurface"
+          numberOfLines={4}
+          maxFontSizeMultiplier={HEADING_FONT_SCALE}
+        >
           {message}
         </Typography>
         {detail && (
-          <Typography variant="caption" color="onInverseSurface">
+          <Typography
+            variant="caption"
+            color="onInverseSurface"
+            maxFontSizeMultiplier={HEADING_FONT_SCALE}
+          >
             {detail}
           </Typography>
         )}

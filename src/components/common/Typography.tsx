@@ -24,7 +24,7 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const colors = useColors();
-  const isLarge = variant === 'display' || variant === 'heading';
+  const isLarge = variant === 'display' || variant === 'heading' || variant === 'title';
   return (
     <Text
       maxFontSizeMultiplier={isLarge ? HEADING_FONT_SCALE : undefined}

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.xs,
     minHeight: 60,
     paddingHorizontal: spacing.screen,
   },

@@ -9,6 +9,7 @@ import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { MenuCard } from '../../components/common/MenuCard';
 import { SheetHeader } from '../../components/common/SheetHeader';
 import { TextField } from '../../components/common/TextField';
+import { RouteDismissal } from '../../components/layout/RouteDismissal';
 import { LinkPicker } from '../../components/planner/LinkPicker';
 import { StorageNotices } from '../../components/planner/StorageNotices';
 import { findDailyGoal } from '../../domain/dailyGoals';
@@ -89,5 +90,9 @@ function DailyGoalEditor({ item, onClose }: { item: DailyGoal; onClose: () => vo
 
 export function DailyGoalEditorSheet({ route, navigation }: RootScreenProps<'DailyGoalEditor'>) {
   const item = usePlannerState((state) => findDailyGoal(state.data, route.params));
-  return item ? <DailyGoalEditor item={item} onClose={() => navigation.goBack()} /> : null;
+  return item ? (
+    <DailyGoalEditor item={item} onClose={() => navigation.goBack()} />
+  ) : (
+    <RouteDismissal />
+  );
 }

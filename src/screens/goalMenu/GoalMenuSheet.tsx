@@ -7,6 +7,7 @@ import { selectGoalNode } from '../../application/selectors';
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { MenuCard } from '../../components/common/MenuCard';
 import { SheetHeader } from '../../components/common/SheetHeader';
+import { RouteDismissal } from '../../components/layout/RouteDismissal';
 import { DeleteGoalConfirmation } from '../../components/planner/DeleteGoalConfirmation';
 import { GoalPicker } from '../../components/planner/GoalPicker';
 import { PARENT_LEVELS, type GoalNode } from '../../domain/goalTree';
@@ -52,5 +53,5 @@ function GoalMenu({ node, onClose }: { node: GoalNode; onClose: () => void }) {
 
 export function GoalMenuSheet({ route, navigation }: RootScreenProps<'GoalMenu'>) {
   const node = usePlannerState((state) => selectGoalNode(state, route.params.goalId));
-  return node ? <GoalMenu node={node} onClose={() => navigation.goBack()} /> : null;
+  return node ? <GoalMenu node={node} onClose={() => navigation.goBack()} /> : <RouteDismissal />;
 }

@@ -9,6 +9,7 @@ import { selectGoalNode } from '../../application/selectors';
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { SheetHeader } from '../../components/common/SheetHeader';
+import { RouteDismissal } from '../../components/layout/RouteDismissal';
 import type { GoalNode } from '../../domain/goalTree';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -47,5 +48,9 @@ function Suggestions({ node, onClose }: { node: GoalNode; onClose: () => void })
 
 export function SuggestionSheet({ route, navigation }: RootScreenProps<'Suggestions'>) {
   const node = usePlannerState((state) => selectGoalNode(state, route.params.goalId));
-  return node ? <Suggestions node={node} onClose={() => navigation.goBack()} /> : null;
+  return node ? (
+    <Suggestions node={node} onClose={() => navigation.goBack()} />
+  ) : (
+    <RouteDismissal />
+  );
 }

@@ -66,6 +66,11 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { flex: 1, gap: 6 },
-  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  name: { flex: 1 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
 });

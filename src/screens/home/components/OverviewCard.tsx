@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePlannerState } from '../../../application/PlannerContext';
 import { selectPlanSummary } from '../../../application/selectors';
@@ -14,6 +14,8 @@ import { useColors } from '../../../theme/ThemeContext';
 
 /** A longer name does not fit beside the ring in the display size. */
 const MAX_DISPLAY_NAME_LENGTH = 7;
+/** Scales with the text size, so that enlarged text moves the ring to its own line. */
+const MIN_TEXT_WIDTH = 120;
 
 function OverallRing({ progress }: { progress: number }) {
   const { t } = useTranslation();
@@ -48,6 +50,7 @@ function OverallRing({ progress }: { progress: number }) {
 
 export function OverviewCard() {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const name = usePlannerState((state) => state.data.profile.name);
   const dayPeriod = usePlannerState((state) => state.dayPeriod);
   const summary = usePlannerState(selectPlanSummary);
@@ -55,7 +58,7 @@ export function OverviewCard() {
 
   return (
     <GradientSurface style={styles.card}>
-      <View style={styles.text}>
+      <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <Typography variant="chip" color="onHeroSecondary">
           {t(`home.greetings.${dayPeriod}`)}
         </Typography>
@@ -81,7 +84,13 @@ export function OverviewCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.screen },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.screen,
+  },
   text: { flex: 1 },
   name: { marginBottom: spacing.sm },
   percent: { fontSize: 28, lineHeight: 32 },
