@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 export interface EditorExit {
   isConfirmingDiscard: boolean;
@@ -19,7 +18,6 @@ export function useEditorExit(hasUnsavedChanges: boolean): EditorExit {
   const isSubmittedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
     if (isSubmittedRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });

@@ -11,7 +11,7 @@ import {
   listGoalRows,
   openGoalMenu,
   openTab,
-  press,
+  pressControl,
   restartApp,
   startApp,
 } from '../support/app';
@@ -32,7 +32,7 @@ function createPlan(profile = {}) {
 
 test('1. empty start', async () => {
   await startApp();
-  for (const label of ['Next', 'Next', 'Next', 'Get started']) await press(label);
+  for (const label of ['Next', 'Next', 'Next', 'Get started']) await pressControl(label);
   await enterName('Mina');
 
   expectText('Good morning,');
@@ -55,9 +55,9 @@ test('2. progress roll-up', async () => {
 test('3. cascade delete', async () => {
   await startApp(createPlan(), 'Tree');
   await openGoalMenu('Cardio');
-  await press('Delete');
+  await pressControl('Delete');
   expectText(/2 child goals/);
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(listGoalRows()).toEqual(['Get fit, 0%']);
 });
@@ -65,8 +65,8 @@ test('3. cascade delete', async () => {
 test('4. daily goals', async () => {
   await startApp(createData(), 'Today');
   for (const text of ['Read', 'Walk', 'Cook']) await addDailyGoal(text);
-  await press('Read', 'checkbox');
-  await press('Walk', 'checkbox');
+  await pressControl('Read', 'checkbox');
+  await pressControl('Walk', 'checkbox');
 
   expectText('2 / 3 done');
   await openTab('Home');
@@ -75,21 +75,21 @@ test('4. daily goals', async () => {
 
 test('5. AI consent gate', async () => {
   const { suggestions } = await startApp(createPlan(), 'Tree');
-  await press('AI suggest for Cardio');
+  await pressControl('AI suggest for Cardio');
 
   expectText(CONSENT_TEXT);
   expect(suggestions.state.requests).toHaveLength(0);
-  await press('Agree');
+  await pressControl('Agree');
   expect(suggestions.state.requests).toHaveLength(1);
 });
 
 test('6. AI suggestions', async () => {
   const [first, , third] = FAKE_SUGGESTIONS;
   await startApp(createPlan({ aiConsent: true }), 'Tree');
-  await press('AI suggest for Cardio');
-  await press(first, 'checkbox');
-  await press(third, 'checkbox');
-  await press('Add selected');
+  await pressControl('AI suggest for Cardio');
+  await pressControl(first, 'checkbox');
+  await pressControl(third, 'checkbox');
+  await pressControl('Add selected');
 
   expect(listGoalRows().slice(1)).toEqual([
     'Cardio, 30%',
@@ -104,7 +104,7 @@ test('7. AI offline', async () => {
   const data = createPlan({ aiConsent: true });
   const device = await startApp(data, 'Tree');
   device.network.isOffline.mockResolvedValue(true);
-  await press('AI suggest for Cardio');
+  await pressControl('AI suggest for Cardio');
 
   expectText('No connection');
   expect(device.suggestions.state.requests).toHaveLength(0);
@@ -120,14 +120,14 @@ test('8. round trip', async () => {
     },
   });
   const device = await startApp(data, 'My info');
-  await press('Export JSON');
-  await press('Delete all data');
-  await press('Delete everything');
+  await pressControl('Export JSON');
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
   expect(await device.readStoredData()).toBeNull();
 
   device.setPickedFile(device.files.shareFile.mock.calls[0][1]);
-  await press('Restore from a backup');
-  await press('Replace all');
+  await pressControl('Restore from a backup');
+  await pressControl('Replace all');
 
   expect(await device.readStoredData()).toEqual(data);
   expect(screen.getByLabelText('30% overall')).toBeOnTheScreen();
@@ -137,7 +137,7 @@ test('9. bad import', async () => {
   const data = createPlan();
   const device = await startApp(data, 'My info');
   device.setPickedFile(JSON.stringify({ ...toExportJson(data), goals: undefined }));
-  await press('Import JSON');
+  await pressControl('Import JSON');
 
   expectText('Invalid backup file');
   expect(await device.readStoredData()).toEqual(data);
@@ -164,7 +164,7 @@ test('11. theme', async () => {
     }
   }
   const device = await startApp(createPlan(), 'My info');
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
 
   await expectDarkTabs();
   await restartApp(device);

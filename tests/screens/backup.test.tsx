@@ -6,7 +6,7 @@ import {
   getButton,
   launchApp,
   openTab,
-  press,
+  pressControl,
   queryButton,
   startApp,
 } from '../support/app';
@@ -27,14 +27,14 @@ async function pickBackup(modifyFile = (_file) => undefined) {
   const file = toExportJson(otherData);
   modifyFile(file);
   device.setPickedFile(JSON.stringify(file));
-  await press('Import JSON');
+  await pressControl('Import JSON');
   return device;
 }
 
 describe('an export', () => {
   test('shares goals-YYYYMMDD.json', async () => {
     const { files } = await startApp(data, 'My info');
-    await press('Export JSON');
+    await pressControl('Export JSON');
     expect(files.shareFile).toHaveBeenCalledWith(
       'goals-20270114.json',
       expect.stringContaining('Get fit'),
@@ -43,7 +43,7 @@ describe('an export', () => {
 
   test('is shown as started, never as saved', async () => {
     await startApp(data, 'My info');
-    await press('Export JSON');
+    await pressControl('Export JSON');
     expectText('Last started Jan 14, 2027');
     expectNoText(/saved/i);
   });
@@ -51,7 +51,7 @@ describe('an export', () => {
   test('shows progress and blocks the other backup rows', async () => {
     const { files } = await startApp(data, 'My info');
     files.shareFile.mockReturnValue(new Promise(() => undefined));
-    await press('Export JSON');
+    await pressControl('Export JSON');
     expect(getButton('Export JSON')).toBeBusy();
     expect(getButton('Import JSON')).toBeDisabled();
   });
@@ -59,17 +59,17 @@ describe('an export', () => {
   test('reports a failure', async () => {
     const { files } = await startApp(data, 'My info');
     files.shareFile.mockRejectedValue(new Error('disk full'));
-    await press('Export JSON');
+    await pressControl('Export JSON');
     expectText('Could not export');
   });
 
-  test('to a folder is confirmed', async () => {
+  test('to a directory is confirmed', async () => {
     await startApp(data, 'My info');
-    await press('Save JSON to a folder');
+    await pressControl('Save JSON to a folder');
     expectText('Backup saved to the folder');
   });
 
-  test('to a folder is not offered without a directory picker', async () => {
+  test('to a directory is not offered without a directory picker', async () => {
     const device = await createDevice(data);
     await launchApp(device, { backupFileService: { ...device.files, saveToDirectory: null } });
     await openTab('My info');
@@ -87,26 +87,26 @@ describe('an import', () => {
 
   test('replaces everything on "Replace all"', async () => {
     const device = await pickBackup();
-    await press('Replace all');
+    await pressControl('Replace all');
     expect(await device.readStoredData()).toEqual(otherData);
   });
 
   test('changes nothing on Cancel', async () => {
     const device = await pickBackup();
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(await device.readStoredData()).toEqual(data);
   });
 
   test('shows nothing when the picker is cancelled', async () => {
     await startApp(data, 'My info');
-    await press('Import JSON');
+    await pressControl('Import JSON');
     expectNoText(/Invalid backup file|Restore this backup/);
   });
 
   test('reports a failed write in the sheet', async () => {
     const { storage } = await pickBackup();
     failOperations(storage, 'write');
-    await press('Replace all');
+    await pressControl('Replace all');
     expectText('The backup could not be restored');
   });
 

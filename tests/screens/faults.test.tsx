@@ -8,7 +8,7 @@ import {
   getField,
   launchApp,
   openTab,
-  press,
+  pressControl,
   startApp,
   typeText,
 } from '../support/app';
@@ -34,22 +34,22 @@ describe('after a failed read', () => {
 
   test('Retry opens the data', async () => {
     await launchUnreadable();
-    await press('Retry');
+    await pressControl('Retry');
     expectText('1 large goal');
   });
 
   test('entering a name erases nothing before the confirmation', async () => {
     const device = await launchUnreadable();
-    await press('Skip');
+    await pressControl('Skip');
     await enterName('Jo');
     expect(await device.readStoredData()).toEqual(data);
   });
 
   test('"Start over" begins an empty planner', async () => {
     const device = await launchUnreadable();
-    await press('Skip');
+    await pressControl('Skip');
     await enterName('Jo');
-    await press('Start over');
+    await pressControl('Start over');
     expect(await device.readStoredData()).toMatchObject({ profile: { name: 'Jo' }, goals: [] });
   });
 });
@@ -66,7 +66,7 @@ describe('the notice of a failed write', () => {
 
   test('stays on every tab while writes fail', async () => {
     await failWrite();
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(60_000);
     await openTab('Home');
     expectText(NOTICE);
@@ -75,7 +75,7 @@ describe('the notice of a failed write', () => {
   test('disappears when Retry succeeds', async () => {
     const { storage } = await failWrite();
     clearFailures(storage);
-    await press('Retry');
+    await pressControl('Retry');
     expectNoText(NOTICE);
   });
 });
@@ -83,7 +83,7 @@ describe('the notice of a failed write', () => {
 test('a failed write in onboarding keeps the name', async () => {
   const { storage } = await startApp();
   failOperations(storage, 'write');
-  await press('Skip');
+  await pressControl('Skip');
   await enterName('Mina');
   expectText('Your name could not be saved');
   expect(getField('Name')).toHaveDisplayValue('Mina');
@@ -92,16 +92,16 @@ test('a failed write in onboarding keeps the name', async () => {
 test('a failed "Delete all data" is reported', async () => {
   const { storage } = await startApp(data, 'My info');
   failOperations(storage, 'write');
-  await press('Delete all data');
-  await press('Delete everything');
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
   expectText('Your data could not be deleted');
 });
 
 test('a goal that exceeds the storage limit is refused in the editor', async () => {
   await startApp(createData({ goals: [{ title: 'Full', note: 'a'.repeat(1_899_700) }] }), 'Tree');
-  await press('Add a middle goal to Full');
+  await pressControl('Add a middle goal to Full');
   await typeText('Title', 'One more');
-  await press('Save');
+  await pressControl('Save');
   expectText('That change was not made');
   expect(getField('Title')).toHaveDisplayValue('One more');
 });
@@ -127,7 +127,7 @@ describe('a render error', () => {
 
   test('is recovered from with Retry', async () => {
     await launchWithRenderError();
-    await press('Retry');
+    await pressControl('Retry');
     expectSelectedTab('Home');
   });
 });

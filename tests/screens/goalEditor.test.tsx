@@ -9,7 +9,7 @@ import {
   getField,
   listGoalRows,
   openGoalMenu,
-  press,
+  pressControl,
   queryButton,
   startApp,
   typeText,
@@ -28,32 +28,32 @@ const data = createData({
 
 async function startInNewLargeGoal(initialData = createData()) {
   const device = await startApp(initialData, 'Tree', { isExpanded: false });
-  await press('New large goal');
+  await pressControl('New large goal');
   return device;
 }
 
 async function startInEditor(title) {
   const device = await startApp(data, 'Tree');
   await openGoalMenu(title);
-  await press('Edit');
+  await pressControl('Edit');
   return device;
 }
 
 async function addGoalsInOneVisit(buttonName, titles) {
-  await press(buttonName);
+  await pressControl(buttonName);
   for (const title of titles) {
     await typeText('Title', title);
-    await press('Save and add another');
+    await pressControl('Save and add another');
   }
-  await press('Done');
+  await pressControl('Done');
 }
 
 test('Save from Home returns to the Tree', async () => {
   await startApp(createData());
-  await press('Add a large goal');
+  await pressControl('Add a large goal');
   await typeText('Title', 'Get fit');
-  await press('Health', 'radio');
-  await press('Save');
+  await pressControl('Health', 'radio');
+  await pressControl('Save');
   expectSelectedTab('Tree');
 });
 
@@ -61,7 +61,7 @@ test.each(['Enter a title.', 'Pick an area or type your own.'])(
   'an empty form shows "%s"',
   async (expectedError) => {
     await startInNewLargeGoal();
-    await press('Save');
+    await pressControl('Save');
     expectText(expectedError);
   },
 );
@@ -69,7 +69,7 @@ test.each(['Enter a title.', 'Pick an area or type your own.'])(
 test('a title over the limit shows an error and is not cut', async () => {
   await startInEditor('Run');
   await typeText('Title', 'a'.repeat(61));
-  await press('Save');
+  await pressControl('Save');
   expectText('Use 60 characters or fewer.');
   expect(getField('Title')).toHaveDisplayValue('a'.repeat(61));
 });
@@ -88,7 +88,7 @@ test('a typed area is offered again', async () => {
 test('a double tap on Save creates one goal', async () => {
   const device = await startInNewLargeGoal();
   await typeText('Title', 'Get fit');
-  await press('Health', 'radio');
+  await pressControl('Health', 'radio');
   const { onClick } = getButton('Save').props;
   // Both taps are delivered before the next render.
   act(() => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
@@ -98,11 +98,11 @@ test('a double tap on Save creates one goal', async () => {
 
 test('a new goal clears a filter that would hide it', async () => {
   await startApp(data, 'Tree', { isExpanded: false });
-  await press('Learning', 'radio');
-  await press('New large goal');
+  await pressControl('Learning', 'radio');
+  await pressControl('New large goal');
   await typeText('Title', 'Meditate');
-  await press('Mind', 'radio');
-  await press('Save');
+  await pressControl('Mind', 'radio');
+  await pressControl('Save');
   expect(listGoalRows()).toContain('Meditate, 0%');
 });
 
@@ -115,8 +115,8 @@ test('a new goal expands its parent', async () => {
 test('a plan of 1, 3 and 9 goals takes five visits', async () => {
   const device = await startInNewLargeGoal();
   await typeText('Title', 'Plan');
-  await press('Health', 'radio');
-  await press('Save');
+  await pressControl('Health', 'radio');
+  await pressControl('Save');
   await addGoalsInOneVisit('Add a middle goal to Plan', ['A', 'B', 'C']);
   for (const parent of ['C', 'B', 'A']) {
     await addGoalsInOneVisit(
@@ -130,14 +130,14 @@ test('a plan of 1, 3 and 9 goals takes five visits', async () => {
 test('the progress of a detailed goal is saved', async () => {
   await startInEditor('Run');
   await dragSlider('Progress', 60);
-  await press('Save');
+  await pressControl('Save');
   expect(listGoalRows()).toContain('Run, 60%');
 });
 
 test('a rename keeps an imported progress of 35', async () => {
   const device = await startInEditor('Run');
   await typeText('Title', 'Jog');
-  await press('Save');
+  await pressControl('Save');
   expect(getNode(await device.readStoredData(), 'Run').goal).toMatchObject({
     title: 'Jog',
     progress: 35,
@@ -152,8 +152,8 @@ test('a detailed goal shows how many linked daily goals were done', async () => 
 test('a goal with unsaved changes is deleted without a second question', async () => {
   await startInEditor('Cardio');
   await typeText('Title', 'Changed');
-  await press('Delete goal');
-  await press('Delete');
+  await pressControl('Delete goal');
+  await pressControl('Delete');
   expectText('Deleted “Cardio”');
   expectSelectedTab('Tree');
 });
@@ -162,25 +162,25 @@ describe('leaving the editor', () => {
   async function cancelAfterTyping() {
     const device = await startInEditor('Run');
     await typeText('Title', 'Jog');
-    await press('Cancel');
+    await pressControl('Cancel');
     return device;
   }
 
   test('without changes asks nothing', async () => {
     await startInEditor('Run');
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(queryButton('Discard')).toBeNull();
   });
 
   test('keeps the text on "Keep editing"', async () => {
     await cancelAfterTyping();
-    await press('Keep editing');
+    await pressControl('Keep editing');
     expect(getField('Title')).toHaveDisplayValue('Jog');
   });
 
   test('drops the text on "Discard"', async () => {
     await cancelAfterTyping();
-    await press('Discard');
+    await pressControl('Discard');
     expect(listGoalRows()).toContain('Run, 35%');
   });
 });
@@ -188,8 +188,8 @@ describe('leaving the editor', () => {
 describe('a template', () => {
   async function previewTemplate() {
     const device = await startApp(createData());
-    await press('Start from a template');
-    await press('Speak a new language', 'radio');
+    await pressControl('Start from a template');
+    await pressControl('Speak a new language', 'radio');
     return device;
   }
 
@@ -201,7 +201,7 @@ describe('a template', () => {
 
   test('is added as ordinary goals', async () => {
     await previewTemplate();
-    await press('Add this plan');
+    await pressControl('Add this plan');
     expect(listGoalRows()).toEqual([
       'Speak a new language, 0%',
       'Learn the basics, 0%',

@@ -3,7 +3,7 @@ import {
   expectText,
   listGoalRows,
   openGoalMenu,
-  press,
+  pressControl,
   queryButton,
   startApp,
 } from '../support/app';
@@ -28,21 +28,21 @@ test('Undo restores a deleted goal with its descendants', async () => {
   await startApp(createData({ goals }), 'Tree');
   const expectedRows = listGoalRows();
   await deleteGoal('Get fit');
-  await press('Undo');
+  await pressControl('Undo');
   expect(listGoalRows()).toEqual(expectedRows);
 });
 
 test('Undo stays available when the deletion finishes the large goal', async () => {
   await startApp(createData({ goals: [outlineFitnessPlan(100, 0)] }), 'Tree');
   await deleteGoal('Swim');
-  await press('Undo');
+  await pressControl('Undo');
   expect(listGoalRows()).toContain('Swim, 0%');
 });
 
 test('cancelling the confirmation deletes nothing', async () => {
   const device = await startInMenu('Cardio');
-  await press('Delete');
-  await press('Cancel');
+  await pressControl('Delete');
+  await pressControl('Cancel');
   expect((await device.readStoredData()).goals).toHaveLength(7);
 });
 
@@ -51,7 +51,7 @@ test.each([
   ['Move down', 'Run'],
 ])('%s reorders %s', async (label, title) => {
   const device = await startInMenu(title);
-  await press(label);
+  await pressControl(label);
   expect(listChildTitles(await device.readStoredData(), 'Cardio')).toEqual(['Swim', 'Run']);
 });
 
@@ -62,14 +62,14 @@ test('the first sibling has no Move up', async () => {
 
 test('"Move to…" changes the parent', async () => {
   await startInMenu('Run');
-  await press('Move to…');
-  await press('Speaking', 'radio');
+  await pressControl('Move to…');
+  await pressControl('Speaking', 'radio');
   expect(listGoalRows().slice(-3)).toEqual(['Speaking, 20%', 'Order at a café, 0%', 'Run, 40%']);
 });
 
 test('"Add to today" creates a linked daily goal', async () => {
   const device = await startInMenu('Run');
-  await press('Add to today');
+  await pressControl('Add to today');
   expect(listItems(await device.readStoredData())).toMatchObject([
     { text: 'Run', linkedGoalId: 'Run' },
   ]);
@@ -77,6 +77,6 @@ test('"Add to today" creates a linked daily goal', async () => {
 
 test('"Add to today" reports a goal that is already planned', async () => {
   await startInMenu('Run', { [TODAY]: [{ text: 'Run' }] });
-  await press('Add to today');
+  await pressControl('Add to today');
   expectText('“Run” is already planned for today');
 });

@@ -7,7 +7,7 @@ import {
   getButton,
   listCheckboxLabels,
   openTab,
-  press,
+  pressControl,
   queryButton,
   returnToForeground,
   startApp,
@@ -24,20 +24,20 @@ function startToday(days = {}) {
 describe('a past day', () => {
   test('allows toggling', async () => {
     await startToday({ [YESTERDAY]: READ });
-    await press('Previous day');
-    await press('Read', 'checkbox');
+    await pressControl('Previous day');
+    await pressControl('Read', 'checkbox');
     expectText('1 / 1 done');
   });
 
   test.each(['Edit Read', 'Add daily goal'])('has no "%s"', async (name) => {
     await startToday({ [YESTERDAY]: READ });
-    await press('Previous day');
+    await pressControl('Previous day');
     expect(queryButton(name)).toBeNull();
   });
 
   test('has its own empty text', async () => {
     await startToday();
-    await press('Previous day');
+    await pressControl('Previous day');
     expectText('Nothing was planned');
   });
 });
@@ -49,27 +49,27 @@ test('the forward arrow stops at today', async () => {
 
 test('the forward arrow reaches a later date with items', async () => {
   await startToday({ '2027-01-15': READ });
-  await press('Next day');
+  await pressControl('Next day');
   expect(listCheckboxLabels()).toEqual(['Read']);
 });
 
 test('the seven-day strip jumps to a day', async () => {
   await startToday({ '2027-01-08': READ });
-  await press('Friday, January 8, 0 of 1 done');
+  await pressControl('Friday, January 8, 0 of 1 done');
   expect(listCheckboxLabels()).toEqual(['Read']);
 });
 
 test('a day six months ago is eight taps away', async () => {
   await startToday({ '2026-07-14': READ });
-  await press('Calendar');
-  for (let tapCount = 0; tapCount < 6; tapCount += 1) await press('Previous month');
-  await press('Tuesday, July 14, 0 of 1 done');
+  await pressControl('Calendar');
+  for (let tapCount = 0; tapCount < 6; tapCount += 1) await pressControl('Previous month');
+  await pressControl('Tuesday, July 14, 0 of 1 done');
   expect(listCheckboxLabels()).toEqual(['Read']);
 });
 
 test('the calendar shows the totals and streaks', async () => {
   await startToday({ '2027-01-01': DONE, '2027-01-02': DONE, [TODAY]: DONE });
-  await press('Calendar');
+  await pressControl('Calendar');
   expect(screen.getAllByRole('img').map(({ props }) => props['aria-label'])).toEqual([
     'Done this month: 3',
     'Current streak: 1',

@@ -6,7 +6,7 @@ import {
   expectText,
   listCheckboxLabels,
   listGoalRows,
-  press,
+  pressControl,
   startApp,
 } from '../support/app';
 import { createData, LANGUAGE_PLAN, outlineFitnessPlan, TODAY, YESTERDAY } from '../support/data';
@@ -15,7 +15,7 @@ test('an area bar opens the Tree filtered to that area', async () => {
   await startApp(createData({ goals: [outlineFitnessPlan(), LANGUAGE_PLAN] }), null, {
     isExpanded: false,
   });
-  await press('Learning, 0%');
+  await pressControl('Learning, 0%');
   expect(listGoalRows()).toEqual(['Learn French, 0%']);
 });
 
@@ -28,13 +28,13 @@ test('checking the next open item shows the one after it', async () => {
   await startApp(
     createData({ days: { [TODAY]: [{ text: 'A', done: true }, { text: 'B' }, { text: 'C' }] } }),
   );
-  await press('B', 'checkbox');
+  await pressControl('B', 'checkbox');
   expect(listCheckboxLabels()).toEqual(['C']);
 });
 
 test('the Today card opens Today', async () => {
   await startApp(createData());
-  await press('Today, Nothing planned for today');
+  await pressControl('Today, Nothing planned for today');
   expectSelectedTab('Today');
 });
 
@@ -55,7 +55,7 @@ test.each([
   ['From a template', 'Templates'],
 ])('the centre button leads to "%s"', async (item, expectedHeading) => {
   await startApp(createData());
-  await press('Add');
-  await press(item);
+  await pressControl('Add');
+  await pressControl(item);
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import {
   expectSelectedTab,
   expectText,
   launchApp,
-  press,
+  pressControl,
   returnToForeground,
   setSwitch,
   startApp,
@@ -23,22 +23,22 @@ const readProfile = async (device) => (await device.readStoredData()).profile;
 
 test('the name can be edited', async () => {
   const device = await startMyInfo();
-  await press('Edit name, Mina');
+  await pressControl('Edit name, Mina');
   await typeText('Name', 'Jo');
-  await press('Save');
+  await pressControl('Save');
   expect((await readProfile(device)).name).toBe('Jo');
 });
 
 test('the theme is applied to the native interface', async () => {
   const { appearance } = await startMyInfo();
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
   expect(appearance.applyTheme).toHaveBeenLastCalledWith('dark', COLORS.dark.background);
 });
 
 test('"Delete all data" returns to onboarding', async () => {
   await startMyInfo();
-  await press('Delete all data');
-  await press('Delete everything');
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
   expectText('Big goals, small steps');
 });
 
@@ -53,7 +53,7 @@ describe('AI consent', () => {
   test('is recorded with its time on Agree', async () => {
     const device = await startMyInfo();
     await setSwitch('Allow AI suggestions', true);
-    await press('Agree');
+    await pressControl('Agree');
     expect(await readProfile(device)).toMatchObject({
       aiConsent: true,
       aiConsentAt: expect.stringContaining('2027-01-1'),
@@ -88,7 +88,7 @@ describe('the reminder', () => {
   ])('after %s is shown as due %s', async (option, expectedDay) => {
     await startMyInfo();
     await setSwitch('Remind me', true);
-    await press(option, 'radio');
+    await pressControl(option, 'radio');
     expectText(`Next reminder: ${expectedDay} around 8:00 PM`);
   });
 
@@ -99,7 +99,7 @@ describe('the reminder', () => {
 
   test('offers the system settings after a denial', async () => {
     const { scheduler } = await enableWithoutPermission();
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(scheduler.state.calls).toContain('openSettings');
   });
 
@@ -112,7 +112,7 @@ describe('the reminder', () => {
 
   test('opens Today when it is tapped', async () => {
     const { scheduler } = await startMyInfo();
-    await press('Tutorial');
+    await pressControl('Tutorial');
     act(() => scheduler.tapNotification());
     await advanceTime();
     expectSelectedTab('Today');

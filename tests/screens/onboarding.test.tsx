@@ -9,7 +9,7 @@ import {
   fireAndSettle,
   getButton,
   getField,
-  press,
+  pressControl,
   restartApp,
   startApp,
   typeText,
@@ -19,7 +19,7 @@ import { listWrittenKeys } from '../support/services';
 
 async function startAtNameStep() {
   const device = await startApp();
-  await press('Skip');
+  await pressControl('Skip');
   return device;
 }
 
@@ -64,14 +64,14 @@ test('a restart after onboarding opens Home', async () => {
 test('a backup can be restored from the name step', async () => {
   const device = await startAtNameStep();
   device.setPickedFile(JSON.stringify(toExportJson(createData())));
-  await press('Restore from a backup');
-  await press('Replace all');
+  await pressControl('Restore from a backup');
+  await pressControl('Replace all');
   expectSelectedTab('Home');
 });
 
 test('the reopened tutorial does not ask for the name', async () => {
   await startApp(createData(), 'My info');
-  for (const label of ['Tutorial', 'Next', 'Next', 'Next', 'Done']) await press(label);
+  for (const label of ['Tutorial', 'Next', 'Next', 'Next', 'Done']) await pressControl(label);
   expectNoText('What should we call you?');
   expectSelectedTab('My info');
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import {
   advanceTime,
@@ -8,7 +8,7 @@ import {
   expectText,
   getButton,
   openGoalMenu,
-  press,
+  pressControl,
   queryButton,
   startApp,
   typeText,
@@ -34,10 +34,17 @@ test('a toast is shown above the keyboard', async () => {
   expect(container.props.bottomOffset).toBeGreaterThan(300);
 });
 
+test('a sheet dismisses the keyboard that would cover it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await startApp(data, 'Today');
+  await pressControl('Link to a goal');
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
 test('a confirmation hides the editor under it from screen readers', async () => {
   await startApp(data, 'Tree');
-  await press('Run, 0%');
-  await press('Delete goal');
+  await pressControl('Run, 0%');
+  await pressControl('Delete goal');
   expect(queryButton('Save')).toBeNull();
 });
 
@@ -56,21 +63,21 @@ if (Platform.OS === 'android') {
 
     test('closes the centre menu', async () => {
       await startApp(data, 'Tree');
-      await press('Add');
+      await pressControl('Add');
       await pressBack();
       expect(getButton('Run, 0%')).toBeOnTheScreen();
     });
 
     test('closes the search', async () => {
       await startApp(data, 'Tree');
-      await press('Search');
+      await pressControl('Search');
       await pressBack();
       expect(getButton('Search')).toBeOnTheScreen();
     });
 
     test('asks before it discards changes', async () => {
       await startApp(data, 'Tree');
-      await press('Run, 0%');
+      await pressControl('Run, 0%');
       await typeText('Title', 'Jog');
       await pressBack();
       expectText('Discard your changes?');
@@ -78,7 +85,7 @@ if (Platform.OS === 'android') {
 
     test('returns from the name step to the tutorial', async () => {
       await startApp();
-      await press('Skip');
+      await pressControl('Skip');
       await pressBack();
       expectText('Big goals, small steps');
     });

@@ -9,7 +9,7 @@ import {
   launchApp,
   listGoalRows,
   openTab,
-  press,
+  pressControl,
   typeText,
 } from '../support/app';
 import { createData, outlineFitnessPlan } from '../support/data';
@@ -28,7 +28,7 @@ async function openSheet({
   Object.assign(device.suggestions.state, fakeState);
   await launchApp(device, services);
   await openTab('Tree');
-  await press('AI suggest for Cardio');
+  await pressControl('AI suggest for Cardio');
   return { network: device.network, fake: device.suggestions.state };
 }
 
@@ -39,7 +39,7 @@ test('only the middle goal title is sent', async () => {
 
 test('cancelling the consent sends nothing', async () => {
   const { fake } = await openSheet({ aiConsent: false });
-  await press('Cancel');
+  await pressControl('Cancel');
   expect(fake.requests).toEqual([]);
 });
 
@@ -55,7 +55,7 @@ test.each([
 ])('the network is checked again after %s', async (label, aiConsent) => {
   const { network } = await openSheet({ aiConsent, isOffline: true });
   network.isOffline.mockResolvedValue(false);
-  await press(label);
+  await pressControl(label);
   expect(screen.getAllByRole('checkbox')).toHaveLength(3);
 });
 
@@ -82,7 +82,7 @@ test('a pending request fails after 20 seconds', async () => {
 
 test('closing the sheet aborts the request', async () => {
   const { fake } = await openSheet({ mode: 'hang' });
-  await press('Close');
+  await pressControl('Close');
   expect(fake.requests[0].signal.aborted).toBe(true);
 });
 
@@ -94,8 +94,8 @@ test('suggestions start unticked', async () => {
 test('an edited suggestion is added as edited', async () => {
   await openSheet();
   await typeText('Suggestion 2', 'Cycle');
-  await press('Cycle', 'checkbox');
-  await press('Add selected');
+  await pressControl('Cycle', 'checkbox');
+  await pressControl('Add selected');
   expect(listGoalRows().at(-1)).toBe('Cycle, 0%');
 });
 
@@ -112,14 +112,14 @@ test('a duplicate is rechecked after an edit', async () => {
 
 test('a ticked row edited into a duplicate is not added', async () => {
   await openSheet();
-  await press(FAKE_SUGGESTIONS[0], 'checkbox');
+  await pressControl(FAKE_SUGGESTIONS[0], 'checkbox');
   await typeText('Suggestion 1', 'SWIM ');
   expect(getButton('Add selected')).toBeDisabled();
 });
 
 test('a ticked row over 60 characters must be shortened', async () => {
   await openSheet({ suggestions: ['a'.repeat(80), 'Row', 'Cycle'] });
-  await press('a'.repeat(80), 'checkbox');
+  await pressControl('a'.repeat(80), 'checkbox');
   expectText('80 / 60');
   expect(getButton('Add selected')).toBeDisabled();
 });

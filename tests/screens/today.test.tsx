@@ -9,7 +9,7 @@ import {
   getButton,
   getField,
   listCheckboxLabels,
-  press,
+  pressControl,
   queryButton,
   startApp,
   typeText,
@@ -47,7 +47,7 @@ describe('the add field', () => {
   test('adds one item on a double tap', async () => {
     await startToday();
     await addDailyGoal('Read');
-    await press('Add daily goal');
+    await pressControl('Add daily goal');
     expect(listCheckboxLabels()).toEqual(['Read']);
   });
 
@@ -67,15 +67,15 @@ describe('the add field', () => {
   test('keeps typed text while another day is shown', async () => {
     await startToday();
     await typeText(ADD_FIELD, 'Read');
-    await press('Previous day');
-    await press('Back to today');
+    await pressControl('Previous day');
+    await pressControl('Back to today');
     expect(getField(ADD_FIELD)).toHaveDisplayValue('Read');
   });
 
   test('links the next item, and only that one', async () => {
     const device = await startToday();
-    await press('Link to a goal');
-    await press('Swim', 'radio');
+    await pressControl('Link to a goal');
+    await pressControl('Swim', 'radio');
     await addDailyGoal('Pool');
     await addDailyGoal('Read');
     expect((await readItems(device)).map(({ linkedGoalId }) => linkedGoalId)).toEqual([
@@ -88,7 +88,7 @@ describe('the add field', () => {
 describe('the link picker', () => {
   async function searchPicker(query) {
     await startToday();
-    await press('Link to a goal');
+    await pressControl('Link to a goal');
     await typeText('Search', query);
   }
 
@@ -108,9 +108,9 @@ describe('the link picker', () => {
 describe('editing a row', () => {
   test('changes its text', async () => {
     await startToday({ [TODAY]: [JOG] });
-    await press('Edit Jog');
+    await pressControl('Edit Jog');
     await typeText('Daily goal', 'Sprint');
-    await press('Save');
+    await pressControl('Save');
     expect(listCheckboxLabels()).toEqual(['Sprint']);
   });
 
@@ -119,18 +119,18 @@ describe('editing a row', () => {
     ['No link', null],
   ])('changes its link to %s', async (option, expectedId) => {
     const device = await startToday({ [TODAY]: [JOG] });
-    await press('Edit Jog');
-    await press('Linked goal');
-    await press(option, 'radio');
-    await press('Save');
+    await pressControl('Edit Jog');
+    await pressControl('Linked goal');
+    await pressControl(option, 'radio');
+    await pressControl('Save');
     expect((await readItems(device))[0].linkedGoalId).toBe(expectedId);
   });
 
   test('asks before it discards a change', async () => {
     await startToday({ [TODAY]: [JOG] });
-    await press('Edit Jog');
+    await pressControl('Edit Jog');
     await typeText('Daily goal', 'Sprint');
-    await press('Close');
+    await pressControl('Close');
     expectText('Discard your changes?');
   });
 });
@@ -155,7 +155,7 @@ describe('the delete accessibility action', () => {
 
   test('can be undone', async () => {
     await deleteFirstRow();
-    await press('Undo');
+    await pressControl('Undo');
     expect(listCheckboxLabels()).toEqual(['Jog', 'Read']);
   });
 });
@@ -163,34 +163,34 @@ describe('the delete accessibility action', () => {
 describe('checking a linked item', () => {
   test('does not change progress by itself', async () => {
     const device = await startToday({ [TODAY]: [JOG] });
-    await press('Jog', 'checkbox');
+    await pressControl('Jog', 'checkbox');
     expect(getNode(await device.readStoredData(), 'Run').progress).toBe(40);
   });
 
   test('offers +10%', async () => {
     const device = await startToday({ [TODAY]: [JOG] });
-    await press('Jog', 'checkbox');
-    await press('+10%');
+    await pressControl('Jog', 'checkbox');
+    await pressControl('+10%');
     expect(getNode(await device.readStoredData(), 'Run').progress).toBe(50);
   });
 
   test('offers nothing for a goal at 100', async () => {
     await startToday({ [TODAY]: [JOG] }, 100);
-    await press('Jog', 'checkbox');
+    await pressControl('Jog', 'checkbox');
     expect(queryButton('+10%')).toBeNull();
   });
 });
 
 test('completing the day plays a success haptic', async () => {
   await startToday({ [TODAY]: [{ text: 'Read' }] });
-  await press('Read', 'checkbox');
+  await pressControl('Read', 'checkbox');
   expect(notificationAsync).toHaveBeenCalledWith('success');
 });
 
 describe('copying from yesterday', () => {
   async function copyItems() {
     const device = await startToday({ [YESTERDAY]: [JOG, { text: 'Read', done: true }] });
-    await press('Copy 1 from yesterday');
+    await pressControl('Copy 1 from yesterday');
     return device;
   }
 
@@ -210,6 +210,6 @@ describe('copying from yesterday', () => {
 
 test('a usual daily goal is added with its link in one tap', async () => {
   const device = await startToday({ '2027-01-10': [JOG], '2027-01-11': [JOG] });
-  await press('Add Jog');
+  await pressControl('Add Jog');
   expect(await readItems(device)).toMatchObject([JOG]);
 });

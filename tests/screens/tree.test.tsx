@@ -11,7 +11,7 @@ import {
   getGoalRow,
   listGoalRows,
   openTab,
-  press,
+  pressControl,
   restartApp,
   startApp,
   typeText,
@@ -29,7 +29,7 @@ test('the empty Tree matches Home', async () => {
 
 test('expansion is remembered across restarts', async () => {
   const device = await startCollapsed();
-  await press('Learn French, 0%');
+  await pressControl('Learn French, 0%');
   await restartApp(device);
   await openTab('Tree');
   expect(listGoalRows()).toEqual(['Get fit, 68%', 'Learn French, 0%', 'Speaking, 0%']);
@@ -37,7 +37,7 @@ test('expansion is remembered across restarts', async () => {
 
 test('the filter clears when its area disappears', async () => {
   await startCollapsed();
-  await press('Learning', 'radio');
+  await pressControl('Learning', 'radio');
   await deleteGoal('Learn French');
   expect(listGoalRows()).toEqual(['Get fit, 68%']);
 });
@@ -104,7 +104,7 @@ describe('a finished large goal', () => {
 describe('search', () => {
   async function searchFor(query) {
     await startCollapsed();
-    await press('Search');
+    await pressControl('Search');
     await typeText('Search', query);
   }
 
@@ -120,13 +120,13 @@ describe('search', () => {
 
   test('leaves the expansion as it was', async () => {
     await searchFor('cafe');
-    await press('Close search');
+    await pressControl('Close search');
     expect(listGoalRows()).toEqual(['Get fit, 68%', 'Learn French, 0%']);
   });
 
   test('opens a pressed result in the tree', async () => {
     await searchFor('cardio');
-    await press('Cardio, 68%');
+    await pressControl('Cardio, 68%');
     expect(listGoalRows()).toEqual([
       'Get fit, 68%',
       'Cardio, 68%',

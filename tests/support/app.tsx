@@ -40,12 +40,12 @@ export async function fireAndSettle(element, eventName, ...eventArguments) {
   await waitUntilSettled();
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await fireAndSettle(screen.getByRole(role, { name }), 'press');
 }
 
 export async function openTab(name) {
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
 }
 
 /** Starts the app with `data`, or as a fresh install, and opens `tab`. Every goal is expanded. */
@@ -101,18 +101,18 @@ export async function openGoalMenu(title) {
 
 export async function deleteGoal(title) {
   await openGoalMenu(title);
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 }
 
 export async function addDailyGoal(text) {
   await typeText('Add a goal for today', text);
-  await press('Add daily goal');
+  await pressControl('Add daily goal');
 }
 
 export async function enterName(name) {
   await typeText('Name', name);
-  await press('Start planning');
+  await pressControl('Start planning');
 }
 
 export async function returnToForeground() {

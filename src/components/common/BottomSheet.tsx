@@ -1,6 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,11 +26,13 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Gives the sheet its full height and leaves scrolling to a list in `children`. */
   hasList?: boolean;
+  /** Set if `children` has an auto-focused field. Otherwise the sheet dismisses the keyboard. */
+  hasAutoFocus?: boolean;
   children: ReactNode;
 }
 
 /** Covers its parent. It is not a native modal, so it can open on top of one. */
-export function BottomSheet({ onClose, hasList, children }: BottomSheetProps) {
+export function BottomSheet({ onClose, hasList, hasAutoFocus, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -31,6 +40,9 @@ export function BottomSheet({ onClose, hasList, children }: BottomSheetProps) {
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useAndroidBack(onClose);
+  useEffect(() => {
+    if (!hasAutoFocus) Keyboard.dismiss();
+  }, [hasAutoFocus]);
   useEffect(() => offset.set(withTiming(0, timings.slow)), [offset]);
 
   const dragGesture = Gesture.Pan()

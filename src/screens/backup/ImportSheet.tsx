@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ImportComparison } from './ImportComparison';
 import { useActions } from '../../application/PlannerContext';
@@ -26,7 +25,6 @@ export function ImportSheet({ backup }: { backup: Backup }) {
   };
 
   useEffect(() => {
-    Keyboard.dismiss();
     // An Undo that is still on screen refers to the data that is about to be replaced.
     hideToast();
   }, []);

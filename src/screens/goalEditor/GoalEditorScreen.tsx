@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { GoalFields } from './components/GoalFields';
 import { ParentPath } from './components/ParentPath';
@@ -66,10 +66,7 @@ export function GoalEditorScreen({ route }: RootScreenProps<'GoalEditor'>) {
               variant="dangerSecondary"
               icon="trash-outline"
               label={t('editor.delete')}
-              onPress={() => {
-                Keyboard.dismiss();
-                setIsConfirmingDelete(true);
-              }}
+              onPress={() => setIsConfirmingDelete(true)}
             />
           )}
         </ModalScreen>

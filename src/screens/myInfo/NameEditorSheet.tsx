@@ -28,7 +28,7 @@ export function NameEditorSheet({ navigation }: RootScreenProps<'NameEditor'>) {
 
   return (
     <DiscardGuard exit={exit}>
-      <BottomSheet onClose={closeSheet}>
+      <BottomSheet onClose={closeSheet} hasAutoFocus>
         <SheetHeader title={t('name.edit')} onClose={closeSheet} />
         <NameField
           value={draftName}

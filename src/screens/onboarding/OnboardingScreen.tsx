@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { IntroductionLayout } from './components/IntroductionLayout';
 import { NameStep } from './components/NameStep';
@@ -28,7 +27,6 @@ export function OnboardingScreen() {
   useAndroidBack(step === 'name' ? showTutorial : null);
 
   function submitName() {
-    Keyboard.dismiss();
     if (isUnreadable) setStep('confirmStartOver');
     else startTask();
   }
