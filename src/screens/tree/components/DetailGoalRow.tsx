@@ -8,9 +8,13 @@ import { IconButton } from '../../../components/common/IconButton';
 import { ProgressSlider } from '../../../components/common/ProgressSlider';
 import { useAreaColor } from '../../../hooks/useAreaAppearance';
 import { spacing } from '../../../theme/metrics';
+import { selectStyles } from '../../../theme/selectStyles';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 
-export function DetailGoalRow(props: GoalRowProps) {
+export function DetailGoalRow({
+  precedesDetailGoal,
+  ...props
+}: GoalRowProps & { precedesDetailGoal: boolean }) {
   const { goal, area, progress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -20,7 +24,7 @@ export function DetailGoalRow(props: GoalRowProps) {
 
   return (
     <View style={styles.container}>
-      <View style={styles.guideLine} />
+      <View style={selectStyles(styles, 'guideLine', { guideLineEnd: !precedesDetailGoal })} />
       <View style={styles.titleRow}>
         <GoalTitle {...props} style={styles.title} />
         <IconButton
@@ -47,12 +51,13 @@ const useStyles = createThemedStyles((colors) => ({
   container: { paddingLeft: 50, paddingRight: spacing.xs },
   guideLine: {
     position: 'absolute',
-    top: -spacing.sm,
-    bottom: spacing.sm,
+    top: -1,
+    bottom: 0,
     left: 26,
     width: 2,
     backgroundColor: colors.border,
   },
+  guideLineEnd: { bottom: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.xs },
   title: { flex: 1, paddingVertical: spacing.sm },
   slider: { marginTop: -spacing.sm, paddingRight: spacing.md },

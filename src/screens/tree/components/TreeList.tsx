@@ -15,10 +15,6 @@ import { spacing } from '../../../theme/metrics';
 import { useFinishedGoalFeedback } from '../hooks/useFinishedGoalFeedback';
 import { useTreeScrolling } from '../hooks/useTreeScrolling';
 
-function isCardBoundary(nextRow: TreeRow | undefined): boolean {
-  return !nextRow || nextRow.kind === 'large' || nextRow.kind === 'completedHeader';
-}
-
 export function TreeList() {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<TreeRow>>(null);
@@ -37,7 +33,7 @@ export function TreeList() {
       getItemType={({ kind }) => kind}
       renderItem={({ item, index }) => (
         // The key stops a recycled row from animating from the progress of its previous goal.
-        <TreeListRow key={item.goalId} {...item} isLastInCard={isCardBoundary(rows[index + 1])} />
+        <TreeListRow key={item.goalId} {...item} nextKind={rows[index + 1]?.kind} />
       )}
       // Anchoring would follow a goal that moves or becomes completed.
       maintainVisibleContentPosition={{ disabled: true }}

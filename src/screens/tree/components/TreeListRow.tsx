@@ -19,23 +19,33 @@ const GOAL_ROWS = {
   addChild: AddChildRow,
 };
 
-export const TreeListRow = memo(function TreeListRow(props: TreeRow & { isLastInCard: boolean }) {
-  const { kind, goalId, isExpanded, isLastInCard } = props;
+interface TreeListRowProps extends TreeRow {
+  nextKind: TreeRow['kind'] | undefined;
+}
+
+export const TreeListRow = memo(function TreeListRow(props: TreeListRowProps) {
+  const { kind, goalId, isExpanded, nextKind } = props;
   const view = usePlannerState((state) => selectGoalView(state, goalId));
   if (kind === 'completedHeader') return <CompletedHeader isExpanded={isExpanded} />;
   if (!view) return null;
 
+  const isFirstInCard = kind === 'large';
+  const isLastInCard = !nextKind || nextKind === 'large' || nextKind === 'completedHeader';
   const GoalRow = GOAL_ROWS[kind];
   return (
     <CardSegment
       testID="tree-row"
-      isFirst={kind === 'large'}
+      isFirst={isFirstInCard}
       isLast={isLastInCard}
-      style={isLastInCard && styles.lastRow}
+      style={[!isFirstInCard && styles.innerRow, isLastInCard && styles.lastRow]}
     >
-      <GoalRow {...view} isExpanded={isExpanded} />
+      <GoalRow {...view} isExpanded={isExpanded} precedesDetailGoal={nextKind === 'detail'} />
     </CardSegment>
   );
 });
 
-const styles = StyleSheet.create({ lastRow: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  // The list ignores height changes of one point, so rows overlap to hide the resulting gap.
+  innerRow: { marginTop: -1, paddingTop: 1 },
+  lastRow: { marginBottom: spacing.md },
+});
