@@ -1,7 +1,7 @@
 import type { PlannerState } from './store';
 import { listDailyGoals } from '../domain/dailyGoals';
 import type { DateKey } from '../domain/dates';
-import { getGoalTree, type GoalNode, type GoalTree } from '../domain/goalTree';
+import { findNode, getGoalTree, type GoalNode, type GoalTree } from '../domain/goalTree';
 import { getDayCompletion, getLastSelectableDate, type Completion } from '../domain/history';
 import { getPlanSummary, type PlanSummary } from '../domain/progress';
 import type { DailyGoal, Goal, Profile } from '../domain/schemas';
@@ -21,7 +21,7 @@ export function selectGoalTree(state: PlannerState): GoalTree {
 }
 
 export function selectGoalNode(state: PlannerState, goalId: string | null): GoalNode | undefined {
-  return goalId === null ? undefined : selectGoalTree(state).nodesById.get(goalId);
+  return findNode(selectGoalTree(state), goalId);
 }
 
 export interface GoalView {

@@ -33,7 +33,7 @@ export function listCopyableItems(byMonth: DailyGoalsByMonth, today: DateKey): D
   return groupUnplannedItems(byMonth, today, unfinishedItems).flatMap((group) => group.slice(0, 1));
 }
 
-/** Returns the latest occurrence of the texts that were planned on the most recent days. */
+/** Returns the latest occurrence of each recent text, ordered by its count of planned days. */
 export function listFrequentItems(byMonth: DailyGoalsByMonth, today: DateKey): DailyGoal[] {
   const recentItems = listDatesUntil(shiftDate(today, -1), FREQUENCY_WINDOW_DAYS)
     .reverse()

@@ -1,5 +1,6 @@
 import { findGoal } from './goals';
 import { getGoalTree, isValidParent, listDescendants } from './goalTree';
+import { clearDanglingLinks } from './integrity';
 import { listAllDailyGoals, updateMatchingDailyGoals, type PlannerData } from './plannerData';
 import type { DailyGoal, Goal } from './schemas';
 
@@ -23,11 +24,7 @@ export function describeGoalDeletion(data: PlannerData, goalId: string): GoalDel
 
 export function applyGoalDeletion(data: PlannerData, deletion: GoalDeletion): PlannerData {
   const deletedIds = new Set([deletion.goal, ...deletion.descendants].map(({ id }) => id));
-  return updateMatchingDailyGoals(
-    { ...data, goals: data.goals.filter(({ id }) => !deletedIds.has(id)) },
-    ({ id }) => deletion.linkedGoalIdsByDailyGoalId.has(id),
-    (dailyGoal) => ({ ...dailyGoal, linkedGoalId: null }),
-  );
+  return clearDanglingLinks({ ...data, goals: data.goals.filter(({ id }) => !deletedIds.has(id)) });
 }
 
 /** Keeps later changes. Returns `data` if the parent no longer exists or the goals already do. */

@@ -55,13 +55,17 @@ export const getGoalTree = memoizeByReference((goals: readonly Goal[]): GoalTree
   return { roots: buildNodes(null), nodesById };
 });
 
+export function findNode(tree: GoalTree, goalId: string | null): GoalNode | undefined {
+  return goalId === null ? undefined : tree.nodesById.get(goalId);
+}
+
 export function getChildren(tree: GoalTree, parentId: string | null): readonly GoalNode[] {
   return parentId === null ? tree.roots : (tree.nodesById.get(parentId)?.children ?? NO_CHILDREN);
 }
 
 /** Returns the nodes from the large goal down to `goalId`; empty if that goal does not exist. */
 export function getPath(tree: GoalTree, goalId: string | null): GoalNode[] {
-  const node = goalId === null ? undefined : tree.nodesById.get(goalId);
+  const node = findNode(tree, goalId);
   return node ? [...getPath(tree, node.goal.parentId), node] : [];
 }
 

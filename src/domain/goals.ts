@@ -1,4 +1,4 @@
-import { getChildren, getGoalTree, isValidParent } from './goalTree';
+import { findNode, getChildren, getGoalTree, isValidParent } from './goalTree';
 import { recordActivity, type ChangeContext, type PlannerData } from './plannerData';
 import { MAX_PROGRESS, type Goal, type GoalLevel } from './schemas';
 import { normalizeText, TEXT_RULES, validateText } from './text';
@@ -39,7 +39,7 @@ function toGoalFields(level: GoalLevel, draft: GoalDraft) {
 }
 
 export function findGoal(data: PlannerData, goalId: string | null): Goal | undefined {
-  return goalId === null ? undefined : getGoalTree(data.goals).nodesById.get(goalId)?.goal;
+  return findNode(getGoalTree(data.goals), goalId)?.goal;
 }
 
 export function getNextOrder(data: PlannerData, parentId: string | null): number {

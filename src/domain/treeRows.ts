@@ -33,10 +33,12 @@ function filterRoots({ roots }: GoalTree, { areaFilter }: TreeView): readonly Go
   return areaFilter === null ? roots : roots.filter(({ area }) => area === areaFilter);
 }
 
+export function isInCompletedSection(root: GoalNode, view: TreeView): boolean {
+  return isFinished(root) && root.goal.id !== view.justFinishedGoalId;
+}
+
 export function listCompletedRoots(tree: GoalTree, view: TreeView): GoalNode[] {
-  return filterRoots(tree, view).filter(
-    (root) => isFinished(root) && root.goal.id !== view.justFinishedGoalId,
-  );
+  return filterRoots(tree, view).filter((root) => isInCompletedSection(root, view));
 }
 
 export function listTreeRows(tree: GoalTree, view: TreeView): TreeRow[] {

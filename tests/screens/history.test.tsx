@@ -106,6 +106,12 @@ describe('at midnight', () => {
     jest.setSystemTime(AFTER_MIDNIGHT);
     await addDailyGoal('Read');
     expect(listItems(await device.readStoredData(), '2027-01-15')).toHaveLength(1);
+  });
+
+  test('an action before the timer fires rolls Home over', async () => {
+    await startToday();
+    jest.setSystemTime(AFTER_MIDNIGHT);
+    await addDailyGoal('Read');
     await openTab('Home');
     expectText('Fri, Jan 15');
   });

@@ -1,4 +1,5 @@
-import { getPath, isFinished } from '../../domain/goalTree';
+import { getPath } from '../../domain/goalTree';
+import { isInCompletedSection } from '../../domain/treeRows';
 import { selectGoalTree } from '../selectors';
 import type { PlannerStore } from '../store';
 import type { ActionContext } from './ActionContext';
@@ -15,12 +16,15 @@ export function revealGoal(store: PlannerStore, goalId: string, { shouldExpand =
   const expandedIds = expandedNodes
     .filter(({ goal }) => goal.level !== 'detail')
     .map(({ goal }) => goal.id);
-  const isInCompletedSection = isFinished(root) && root.goal.id !== state.justFinishedGoalId;
+  // A new set would be written to storage even if its content is the same.
+  const isAlreadyExpanded = expandedIds.every((id) => state.expandedGoalIds.has(id));
   store.setState({
     ...CLOSED_SEARCH,
-    expandedGoalIds: new Set([...state.expandedGoalIds, ...expandedIds]),
+    expandedGoalIds: isAlreadyExpanded
+      ? state.expandedGoalIds
+      : new Set([...state.expandedGoalIds, ...expandedIds]),
     areaFilter: state.areaFilter === root.area ? state.areaFilter : null,
-    isCompletedExpanded: state.isCompletedExpanded || isInCompletedSection,
+    isCompletedExpanded: state.isCompletedExpanded || isInCompletedSection(root, state),
     scrollTargetGoalId: goalId,
   });
 }

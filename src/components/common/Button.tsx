@@ -14,7 +14,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof BUTTON_COLORS;
   icon?: IconName;
-  /** A pill for a header or a notice. */
+  /** A pill for a header. */
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;

@@ -35,6 +35,13 @@ test('expansion is written to its own key', async () => {
   expect(listWrittenKeys(device.storage)).toEqual(['1/expansion']);
 });
 
+test('a move among expanded goals writes only the goals', async () => {
+  const { device, actions } = await startPlanner(data);
+  actions.swapGoals('Run', 'Swim');
+  await flushTasks();
+  expect(listWrittenKeys(device.storage)).toEqual(['1/goals']);
+});
+
 describe('after a failed write', () => {
   async function startWithFailedWrite() {
     const planner = await startPlanner(data);

@@ -52,13 +52,12 @@ export function useGoalMenuItems(
       icon: 'arrow-down',
       onPress: () => exit.runAndExit(() => swapGoals(goalId, nextId)),
     },
-    level !== 'large' &&
-      canChangeParent && {
-        label: t('goalMenu.moveTo'),
-        icon: 'return-down-forward',
-        hasChevron: true,
-        onPress: () => showPage('move'),
-      },
+    canChangeParent && {
+      label: t('goalMenu.moveTo'),
+      icon: 'return-down-forward',
+      hasChevron: true,
+      onPress: () => showPage('move'),
+    },
     {
       label: t('common.delete'),
       icon: 'trash-outline',
